@@ -989,23 +989,57 @@ components:
 
     MenuSource:
       type: object
-      description: Has either `base64`, the bytes of a file, or `text`, a pasted list.
+      description: |
+        Has either `base64`, the bytes of a CSV, text or .xlsx file, or `text`, a pasted list. The
+        other properties are the owner's answers to an earlier preview of the same source.
       properties:
         base64: {type: string, format: byte}
         text: {type: string}
-        encoding: {type: string, maxLength: 20, description: A Windows code page such as `windows-1252`.}
-        columns:
-          type: object
-          description: The zero-based column index of each field, when the header is not recognised.
-          additionalProperties: {type: integer, minimum: 0, maximum: 1000}
+        encoding: {$ref: '#/components/schemas/MenuEncoding'}
+        decimalSeparator: {$ref: '#/components/schemas/MenuDecimalSeparator'}
+        sheetName: {type: string, maxLength: 100}
+        layout: {$ref: '#/components/schemas/MenuLayout'}
+    MenuEncoding:
+      type: string
+      enum: [windows-1252, windows-1250, windows-1251, windows-1253, windows-1254, windows-1255, windows-1256, windows-1257, windows-1258, windows-874, shift_jis, gbk, big5, euc-kr]
+    MenuDecimalSeparator:
+      type: string
+      description: Decides only the numbers that can be read both ways, such as `1.250`.
+      enum: [point, comma]
+    MenuField:
+      type: string
+      enum: [name, category, price, cost, stock, lowStock, unit, variant, variant2, variant3, handle, soldByWeight, tracksStock]
+    MenuLayout:
+      type: object
+      required: [hasHeader, columns]
+      properties:
+        hasHeader: {type: boolean, description: False when the table's first row is a product.}
+        columns: {type: array, maxItems: 13, items: {$ref: '#/components/schemas/MenuColumn'}}
+    MenuColumn:
+      type: object
+      required: [field, index]
+      properties:
+        field: {$ref: '#/components/schemas/MenuField'}
+        index: {type: integer, minimum: 0, maximum: 255}
     MenuPreview:
       type: object
+      description: With `refused` and `needs_encoding`, `errors` holds the one cause.
       required: [status, products, errors]
       properties:
-        status: {type: string, enum: [read, needs_encoding, needs_columns]}
+        status: {type: string, enum: [read, refused, needs_encoding, needs_columns]}
         products: {type: array, items: {$ref: '#/components/schemas/MenuProduct'}}
         errors: {type: array, items: {$ref: '#/components/schemas/MenuError'}}
-        sampleRows: {type: array, items: {type: array, items: {type: string}}}
+        table: {$ref: '#/components/schemas/MenuTable'}
+    MenuTable:
+      type: object
+      description: Absent for a list. With `needs_columns`, `layout` is a suggestion.
+      required: [layout, sampleRows]
+      properties:
+        layout: {$ref: '#/components/schemas/MenuLayout'}
+        sampleRows:
+          type: array
+          description: The table's first rows, header included, all of one length.
+          items: {type: array, items: {type: string}}
     MenuProduct:
       type: object
       description: A property that the file lacks is omitted, and changes nothing.
@@ -1015,6 +1049,7 @@ components:
         name: {$ref: '#/components/schemas/Name'}
         category: {$ref: '#/components/schemas/Name'}
         price: {$ref: '#/components/schemas/Price'}
+        isPriceFromVariants: {type: boolean, description: '`price` is that of the cheapest variant.'}
         cost: {$ref: '#/components/schemas/Price'}
         unitLabel: {$ref: '#/components/schemas/UnitLabel'}
         tracksStock: {type: boolean}
@@ -1030,10 +1065,57 @@ components:
         stockThousandths: {$ref: '#/components/schemas/Total'}
     MenuError:
       type: object
-      required: [row, code, message]
+      required: [row, code, severity, message]
       properties:
         row: {type: integer, description: One-based; 0 for the whole file.}
-        code: {type: string}
-        field: {type: string}
-        value: {type: string}
-        message: {type: string}
+        code: {$ref: '#/components/schemas/MenuErrorCode'}
+        severity:
+          type: string
+          description: An error leaves its row out. A warning says how the row was read.
+          enum: [error, warning]
+        field: {$ref: '#/components/schemas/MenuField'}
+        value: {type: string, description: 'The text of the cell or line, shortened to 100 characters.'}
+        productName: {type: string}
+        limit: {type: integer, format: int64, description: The limit that was passed.}
+        message: {type: string, description: For developers. The app translates `code`.}
+    MenuErrorCode:
+      type: string
+      enum:
+        # The whole file
+        - not_unicode
+        - unsupported_file
+        - damaged_file
+        - empty_file
+        - file_too_large
+        - sheet_too_large
+        - too_many_products
+        - too_many_variants
+        - unknown_columns
+        # One row
+        - unclosed_quote
+        - extra_cells
+        - total_row
+        - missing_name
+        - price_not_found
+        - several_prices
+        - text_too_long
+        - invalid_character
+        - invalid_number
+        - ambiguous_number
+        - ambiguous_price
+        - negative_number
+        - number_too_large
+        - too_many_decimals
+        - wrong_currency
+        - missing_thousands
+        - invalid_flag
+        - unit_mismatch
+        - duplicate_row
+        - too_many_product_variants
+        # Warnings
+        - missing_price
+        - cost_rounded
+        - unknown_unit
+        - variant_value_ignored
+        - title_skipped
+        - sheet_not_read
