@@ -59,8 +59,7 @@ export interface Photo {
 export type PhotoSource = 'camera' | 'gallery';
 
 export type PhotoPickResult =
-  | {status: 'picked'; photo: Photo}
-  | {status: 'cancelled' | 'denied' | 'unavailable'};
+  {status: 'picked'; photo: Photo} | {status: 'cancelled' | 'denied' | 'unavailable'};
 
 export interface PhotoPicker {
   /** Returns a photo resized so that neither side exceeds `maxSidePixels`. */
@@ -77,8 +76,7 @@ export interface PhotoFiles {
 }
 
 export type DocumentPickResult =
-  | {status: 'picked'; fileName: string; base64: string}
-  | {status: 'cancelled' | 'tooLarge'};
+  {status: 'picked'; fileName: string; base64: string} | {status: 'cancelled' | 'tooLarge'};
 
 export interface DocumentPicker {
   /** Lets the user choose a CSV, text or .xlsx file of at most `maxByteCount` bytes. */

@@ -1,0 +1,57 @@
+import {ActionError, assertInRange} from './actionError';
+import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from './limits';
+
+/** Counts code points, as the server does. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+/** Returns `text` on one line, without control characters or repeated and outer spaces. */
+export function cleanName(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** Returns `text` without outer spaces or control characters other than line feeds. */
+export function cleanNote(text: string): string {
+  return text.replace(/[^\P{Cc}\n]/gu, ' ').trim();
+}
+
+/** Returns the cleaned name, or throws when it is empty or longer than `maxLength`. */
+export function requireName(text: string, maxLength = MAX_NAME_LENGTH): string {
+  const name = cleanName(text);
+  assertInRange('invalidName', countCharacters(name), 1, maxLength);
+  return name;
+}
+
+/** Like `requireName`, but returns undefined for a blank name. */
+export function toOptionalName(text: string | undefined): string | undefined {
+  return text && cleanName(text) ? requireName(text) : undefined;
+}
+
+/** Returns the cleaned note, or undefined for a blank one. Throws when it is too long. */
+export function toOptionalNote(text: string | undefined): string | undefined {
+  const note = cleanNote(text ?? '');
+  assertInRange('noteTooLong', countCharacters(note), 0, MAX_NOTE_LENGTH);
+  return note || undefined;
+}
+
+export function requireReason(text: string): string {
+  const reason = toOptionalNote(text);
+  if (!reason) {
+    throw new ActionError('reasonRequired', 'reason must not be blank');
+  }
+  return reason;
+}
+
+/** Returns a key that is equal for names that differ only in case or spacing. */
+export function toNameKey(name: string): string {
+  return cleanName(name).normalize('NFC').toLowerCase();
+}
+
+/** Returns a key for substring search that ignores case, spacing and accents. */
+export function toSearchKey(text: string): string {
+  return toNameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('đ', 'd');
+}

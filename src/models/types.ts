@@ -1,0 +1,36 @@
+import type {components} from '../services/api/schema.gen';
+
+export type Schemas = components['schemas'];
+
+export type Account = Schemas['Account'];
+export type Action = Schemas['Action'];
+export type CashEntry = Schemas['CashEntry'];
+export type Category = Schemas['Category'];
+export type Changes = Schemas['Changes'];
+export type Deletion = Schemas['Deletion'];
+export type DeletionLog = Schemas['DeletionLog'];
+export type Discount = Schemas['Discount'];
+export type Employee = Schemas['Employee'];
+export type GroupTotals = Schemas['GroupTotals'];
+export type Language = Schemas['Language'];
+export type Line = Schemas['Line'];
+export type ModifierGroup = Schemas['ModifierGroup'];
+export type ModifierOption = Schemas['ModifierOption'];
+export type Order = Schemas['Order'];
+export type PaymentMethod = Schemas['PaymentMethod'];
+export type Position = Schemas['Position'];
+export type Product = Schemas['Product'];
+export type ProductTotals = Schemas['ProductTotals'];
+export type PushRow = Schemas['PushRow'];
+export type Receivable = Schemas['Receivable'];
+export type Repayment = Schemas['Repayment'];
+export type Sale = Schemas['Sale'];
+export type SalesReport = Schemas['SalesReport'];
+export type Session = Schemas['Session'];
+export type StockLevel = Schemas['StockLevel'];
+export type StockMovement = Schemas['StockMovement'];
+export type Store = Schemas['Store'];
+export type Transaction = Schemas['Transaction'];
+export type UnitLabel = Schemas['UnitLabel'];
+export type UnitType = Schemas['UnitType'];
+export type Variant = Schemas['Variant'];
