@@ -114,7 +114,10 @@ export type PrinterAccess = 'granted' | 'denied' | 'bluetoothOff' | 'unsupported
 
 /** A byte stream to a Bluetooth receipt printer. `connect` and `write` may never settle. */
 export interface PrinterPort {
+  /** Asks the user for the Bluetooth permission if it is missing. */
   requestAccess(): Promise<PrinterAccess>;
+  /** Opens the system's page for pairing devices, or for this app's permissions. */
+  openSettings(page: 'bluetooth' | 'permissions'): Promise<void>;
   listPaired(): Promise<PairedPrinter[]>;
   connect(address: string): Promise<void>;
   write(address: string, bytes: Uint8Array): Promise<void>;
