@@ -1,0 +1,43 @@
+package app
+
+import (
+	"log/slog"
+
+	"awning/server/internal/announcements"
+	"awning/server/internal/auth"
+	"awning/server/internal/config"
+	"awning/server/internal/httpapi"
+	"awning/server/internal/mail"
+	"awning/server/internal/postgres"
+)
+
+// wireComponents builds the repositories, the services and the HTTP server.
+func (app *App) wireComponents(settings config.Server, mailer mail.Sender, logger *slog.Logger) error {
+	accounts := postgres.NewAccountRepository(app.database)
+	codes := postgres.NewCodeRepository(app.database)
+	rateLimitWindows := postgres.NewRateLimitRepository(app.database)
+	rateLimiter := &auth.RateLimiter{Secret: settings.JWTSecret, Windows: rateLimitWindows}
+	codeService := &auth.CodeService{
+		Secret:      settings.JWTSecret,
+		Limits:      settings.Limits,
+		Codes:       codes,
+		RateLimiter: rateLimiter,
+		Mailer:      mailer,
+	}
+	hub := announcements.NewHub()
+	app.announcer = announcements.NewAnnouncer(hub, app.redisClient, logger)
+
+	var err error
+	app.httpServer, err = httpapi.NewServer(httpapi.Dependencies{
+		Settings:      settings,
+		Logger:        logger,
+		Database:      app.database,
+		Accounts:      accounts,
+		Authenticator: &auth.Authenticator{Accounts: accounts},
+		Codes:         codeService,
+		RateLimiter:   rateLimiter,
+		Hub:           hub,
+		Announcer:     app.announcer,
+	})
+	return err
+}

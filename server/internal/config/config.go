@@ -1,0 +1,73 @@
+// Package config reads the server's settings from environment variables.
+package config
+
+import (
+	"fmt"
+	"log/slog"
+	"net/netip"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minSecretLength = 32
+
+// Server holds every setting except those of the mail transport. docs/deployment.md describes them.
+type Server struct {
+	ListenAddress          string         `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	DatabaseURL            string         `env:"DATABASE_URL,notEmpty"`
+	DatabaseMaxConnections int            `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+	RedisURL               string         `env:"REDIS_URL,notEmpty"`
+	JWTSecret              string         `env:"JWT_SECRET,notEmpty"`
+	FeedbackAddress        string         `env:"FEEDBACK_ADDRESS,notEmpty"`
+	TrustedProxies         []netip.Prefix `env:"TRUSTED_PROXIES"`
+	CORSAllowedHosts       []string       `env:"CORS_ALLOWED_HOSTS"`
+	JobInterval            time.Duration  `env:"JOB_INTERVAL" envDefault:"1m"`
+	SocketHeartbeat        time.Duration  `env:"SOCKET_HEARTBEAT" envDefault:"20s"`
+	LogLevel               slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	Limits                 Limits         `envPrefix:"LIMIT_"`
+}
+
+// Limits holds the rate limits. A client is one IPv4 address or one IPv6 /64 network.
+type Limits struct {
+	RequestsPerClientPerMinute     int `env:"REQUESTS_PER_CLIENT_PER_MINUTE" envDefault:"3000"`
+	CodesPerEmailPerHour           int `env:"CODES_PER_EMAIL_PER_HOUR" envDefault:"5"`
+	CodesPerClientPerHour          int `env:"CODES_PER_CLIENT_PER_HOUR" envDefault:"60"`
+	ReferralClaimsPerUserPerHour   int `env:"REFERRAL_CLAIMS_PER_USER_PER_HOUR" envDefault:"10"`
+	ReferralClaimsPerClientPerHour int `env:"REFERRAL_CLAIMS_PER_CLIENT_PER_HOUR" envDefault:"60"`
+	FeedbackPerUserPerHour         int `env:"FEEDBACK_PER_USER_PER_HOUR" envDefault:"10"`
+	PhotosPerUserPerHour           int `env:"PHOTOS_PER_USER_PER_HOUR" envDefault:"500"`
+}
+
+// SMTP holds the settings of the mail transport.
+type SMTP struct {
+	Host     string `env:"SMTP_HOST,notEmpty"`
+	Port     int    `env:"SMTP_PORT" envDefault:"587"`
+	Security string `env:"SMTP_SECURITY" envDefault:"starttls"`
+	Username string `env:"SMTP_USERNAME"`
+	Password string `env:"SMTP_PASSWORD"`
+	From     string `env:"SMTP_FROM,notEmpty"`
+}
+
+// LoadServer reads and checks the settings in environment.
+func LoadServer(environment map[string]string) (Server, error) {
+	settings, err := env.ParseAsWithOptions[Server](env.Options{Environment: environment})
+	switch {
+	case err != nil:
+		return Server{}, err
+	case len(settings.JWTSecret) < minSecretLength:
+		return Server{}, fmt.Errorf("JWT_SECRET must have at least %d characters, got %d", minSecretLength, len(settings.JWTSecret))
+	case settings.DatabaseMaxConnections < 2:
+		return Server{}, fmt.Errorf("DATABASE_MAX_CONNECTIONS must be at least 2, got %d", settings.DatabaseMaxConnections)
+	case settings.JobInterval < time.Second:
+		return Server{}, fmt.Errorf("JOB_INTERVAL must be at least 1s, got %s", settings.JobInterval)
+	case settings.SocketHeartbeat <= 0 || settings.SocketHeartbeat > 25*time.Second:
+		return Server{}, fmt.Errorf("SOCKET_HEARTBEAT must be above 0s and at most 25s, got %s", settings.SocketHeartbeat)
+	}
+	return settings, nil
+}
+
+// LoadSMTP reads the mail settings in environment.
+func LoadSMTP(environment map[string]string) (SMTP, error) {
+	return env.ParseAsWithOptions[SMTP](env.Options{Environment: environment})
+}

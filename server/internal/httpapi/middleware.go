@@ -1,0 +1,62 @@
+package httpapi
+
+import (
+	"log/slog"
+	"net/url"
+	"runtime/debug"
+	"slices"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/cors"
+	"github.com/gofiber/fiber/v2/middleware/recover"
+
+	"awning/server/api"
+	"awning/server/internal/pos"
+)
+
+// logRequest logs the route's pattern, and never a URL, header or body, which hold users' data.
+func (h *handler) logRequest(c *fiber.Ctx) error {
+	startTime := time.Now()
+	err := c.Next()
+	if err != nil {
+		err = h.handleError(c, err)
+	}
+	h.Logger.LogAttrs(c.UserContext(), slog.LevelInfo, "request",
+		slog.String("method", c.Method()),
+		slog.String("route", c.Route().Path),
+		slog.Int("status", c.Response().StatusCode()),
+		slog.Int64("durationMs", time.Since(startTime).Milliseconds()),
+		slog.String("client", getClientAddress(c, h.Settings.TrustedProxies).String()),
+	)
+	return err
+}
+
+func newRecovery(logger *slog.Logger) fiber.Handler {
+	return recover.New(recover.Config{
+		EnableStackTrace: true,
+		StackTraceHandler: func(_ *fiber.Ctx, cause any) {
+			logger.Error("handler panicked", "cause", cause, "stack", string(debug.Stack()))
+		},
+	})
+}
+
+// newCORS lets browser pages on allowedHosts, at any port, call the API.
+func newCORS(allowedHosts []string) fiber.Handler {
+	return cors.New(cors.Config{
+		AllowOriginsFunc: func(origin string) bool {
+			originURL, err := url.Parse(origin)
+			return err == nil && slices.Contains(allowedHosts, originURL.Hostname())
+		},
+		ExposeHeaders: "Content-Disposition, Date, Retry-After",
+		MaxAge:        int(time.Hour.Seconds()),
+	})
+}
+
+// refuseEncodedBody must precede every read of the body: c.Body inflates it past BodyLimit.
+func refuseEncodedBody(c *fiber.Ctx) error {
+	if len(c.Request().Header.PeekAll(fiber.HeaderContentEncoding)) > 0 {
+		return pos.Errorf(api.ErrorCodeUnsupportedEncoding, "a request must not have a Content-Encoding header")
+	}
+	return c.Next()
+}

@@ -1,0 +1,93 @@
+// Package httpapi serves api/openapi.yaml. It is the only package that imports Fiber.
+package httpapi
+
+//go:generate go tool oapi-codegen -config oapi-codegen.yaml ../../api/openapi.yaml
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/adaptor"
+	"github.com/gofiber/fiber/v2/middleware/compress"
+
+	"awning/server/internal/announcements"
+	"awning/server/internal/auth"
+	"awning/server/internal/config"
+	"awning/server/internal/postgres"
+)
+
+const (
+	maxBodyBytes = 5_000_000
+	// maxHeaderBytes is also the size of each connection's read buffer.
+	maxHeaderBytes = 8 * 1024
+	readTimeout    = time.Minute
+	writeTimeout   = 5 * time.Minute
+	idleTimeout    = 2 * time.Minute
+)
+
+// Dependencies is what the handlers use. internal/app builds it.
+type Dependencies struct {
+	Settings      config.Server
+	Logger        *slog.Logger
+	Database      *postgres.Database
+	Accounts      *postgres.AccountRepository
+	Authenticator *auth.Authenticator
+	Codes         *auth.CodeService
+	RateLimiter   *auth.RateLimiter
+	Hub           *announcements.Hub
+	Announcer     *announcements.Announcer
+}
+
+// handler has one method for each operation of the contract.
+type handler struct {
+	StrictServerInterface
+	Dependencies
+}
+
+// Server is the HTTP server.
+type Server struct {
+	app *fiber.App
+}
+
+// NewServer returns a server that is not listening yet.
+func NewServer(dependencies Dependencies) (*Server, error) {
+	h := &handler{Dependencies: dependencies}
+	app := fiber.New(fiber.Config{
+		BodyLimit:                    maxBodyBytes,
+		ReadBufferSize:               maxHeaderBytes,
+		ReadTimeout:                  readTimeout,
+		WriteTimeout:                 writeTimeout,
+		IdleTimeout:                  idleTimeout,
+		CaseSensitive:                true,
+		StrictRouting:                true,
+		DisablePreParseMultipartForm: true,
+		DisableStartupMessage:        true,
+		ErrorHandler:                 h.handleError,
+	})
+	app.Use(h.logRequest, newRecovery(h.Logger), newCORS(h.Settings.CORSAllowedHosts), refuseEncodedBody)
+	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
+	if err := h.registerGuards(app); err != nil {
+		return nil, err
+	}
+	RegisterHandlers(app, NewStrictHandler(h, nil))
+	return &Server{app: app}, nil
+}
+
+// Mount serves GET requests to a path outside the contract, without authentication.
+func (server *Server) Mount(path string, httpHandler http.Handler) {
+	server.app.Get(path, adaptor.HTTPHandler(httpHandler))
+}
+
+// Serve accepts connections until Shutdown is called.
+func (server *Server) Serve(listener net.Listener) error {
+	return server.app.Listener(listener)
+}
+
+// Shutdown stops accepting connections, and waits for running requests until ctx is done.
+func (server *Server) Shutdown(ctx context.Context) error {
+	return server.app.ShutdownWithContext(ctx)
+}
