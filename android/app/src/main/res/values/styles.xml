@@ -1,9 +1,12 @@
 <resources>
-
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+    <style name="BaseAppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="colorAccent">@color/accent</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:statusBarColor">@color/background</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
+        <!-- This shows until React draws its first frame. -->
+        <item name="android:windowBackground">@drawable/launch_screen</item>
     </style>
 
+    <style name="AppTheme" parent="BaseAppTheme" />
 </resources>

@@ -1,0 +1,31 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <path
+        android:name="poles"
+        android:fillColor="#A5B4FC"
+        android:pathData="M33,46h2v20h-2zM73,46h2v20h-2z" />
+    <path
+        android:name="base"
+        android:fillColor="#818CF8"
+        android:pathData="M33,68h42v5a4,4 0 0 1 -4,4h-34a4,4 0 0 1 -4,-4z" />
+    <path
+        android:name="odd_stripes"
+        android:fillColor="#FFFFFF"
+        android:pathData="M34,33h5v12a5,5 0 0 1 -10,0v-7a5,5 0 0 1 5,-5zM49,33h10v12a5,5 0 0 1 -10,0zM69,33h5a5,5 0 0 1 5,5v7a5,5 0 0 1 -10,0z" />
+    <path
+        android:name="even_stripes"
+        android:fillColor="#A5B4FC"
+        android:pathData="M39,33h10v12a5,5 0 0 1 -10,0zM59,33h10v12a5,5 0 0 1 -10,0z" />
+    <path
+        android:name="bowl"
+        android:fillColor="#FBBF24"
+        android:pathData="M45.5,55.5h17a8.5,8.5 0 0 1 -4.75,7.6v1.9h-7.5v-1.9a8.5,8.5 0 0 1 -4.75,-7.6z" />
+    <path
+        android:name="counter"
+        android:fillColor="#FFFFFF"
+        android:pathData="M31,65h46a2,2 0 0 1 0,4h-46a2,2 0 0 1 0,-4z" />
+</vector>
