@@ -1,4 +1,5 @@
 import type {Clock, PrinterPort, Unsubscribe} from '../../services/types';
+import {withTimeout} from './withTimeout';
 
 // A cheap printer has a small buffer and drops what overflows it. This pace, 512 bytes a second,
 // is about the speed of its paper.
@@ -25,13 +26,10 @@ export function createPrintQueue(printer: PrinterPort, clock: Clock): PrintQueue
 
   /** Returns false if `operation` rejects, or has not settled after `timeoutMs`. */
   function tryWithTimeout(operation: Promise<void>, timeoutMs: number): Promise<boolean> {
-    return new Promise(resolve => {
-      const cancelTimeout = clock.schedule(() => resolve(false), timeoutMs);
-      operation
-        .then(() => resolve(true))
-        .catch(() => resolve(false))
-        .finally(cancelTimeout);
-    });
+    return withTimeout(operation, timeoutMs, clock).then(
+      () => true,
+      () => false,
+    );
   }
 
   function disconnect(address: string): Promise<boolean> {
