@@ -6,7 +6,13 @@ import (
 	"sync"
 
 	"github.com/google/uuid"
+
+	"awning/server/api"
+	"awning/server/internal/pos"
 )
+
+// maxSubscriptionsPerStore bounds the memory that one account can hold on a replica.
+const maxSubscriptionsPerStore = 100
 
 // Event is what a store's sockets are told. Events that a socket has not read yet are merged.
 type Event struct {
@@ -49,12 +55,15 @@ func NewHub() *Hub {
 }
 
 // Subscribe starts a subscription, which the caller must pass to Unsubscribe.
-func (hub *Hub) Subscribe(storeID uuid.UUID) *Subscription {
+func (hub *Hub) Subscribe(storeID uuid.UUID) (*Subscription, error) {
 	subscription := &Subscription{storeID: storeID, events: make(chan Event, 1)}
 	hub.mutex.Lock()
 	defer hub.mutex.Unlock()
+	if len(hub.subscriptionsByStore[storeID]) >= maxSubscriptionsPerStore {
+		return nil, pos.Errorf(api.ErrorCodeRateLimited, "a store may have at most %d sockets", maxSubscriptionsPerStore)
+	}
 	hub.subscriptionsByStore[storeID] = append(hub.subscriptionsByStore[storeID], subscription)
-	return subscription
+	return subscription, nil
 }
 
 // Unsubscribe ends a subscription.

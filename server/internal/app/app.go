@@ -16,6 +16,7 @@ import (
 	"awning/server/internal/announcements"
 	"awning/server/internal/config"
 	"awning/server/internal/httpapi"
+	"awning/server/internal/jobs"
 	"awning/server/internal/mail"
 	"awning/server/internal/postgres"
 )
@@ -27,6 +28,7 @@ type App struct {
 	database    *postgres.Database
 	redisClient *redis.Client
 	announcer   *announcements.Announcer
+	jobRunner   *jobs.Runner
 	httpServer  *httpapi.Server
 }
 
@@ -60,12 +62,14 @@ func (app *App) Run(ctx context.Context, listener net.Listener) error {
 	// Background work outlives ctx, so that requests which finish during shutdown are announced.
 	backgroundCtx, stopBackground := context.WithCancel(context.WithoutCancel(ctx))
 	var background sync.WaitGroup
+	var jobError error
 	background.Go(func() { app.announcer.Run(backgroundCtx) })
+	background.Go(func() { jobError = app.jobRunner.Run(backgroundCtx) })
 
 	err := app.serveHTTP(ctx, listener)
 	stopBackground()
 	background.Wait()
-	return errors.Join(err, app.closeConnections())
+	return errors.Join(err, jobError, app.closeConnections())
 }
 
 func (app *App) serveHTTP(ctx context.Context, listener net.Listener) error {
@@ -86,15 +90,4 @@ func (app *App) serveHTTP(ctx context.Context, listener net.Listener) error {
 
 func (app *App) closeConnections() error {
 	return errors.Join(app.redisClient.Close(), app.database.Close())
-}
-
-func newRedisClient(redisURL string) (*redis.Client, error) {
-	options, err := redis.ParseURL(redisURL)
-	if err != nil {
-		// The parser's message can quote the password.
-		return nil, errors.New("REDIS_URL is not a valid redis:// or rediss:// URL")
-	}
-	// Without this, a command to a frozen Redis ignores its context's deadline.
-	options.ContextTimeoutEnabled = true
-	return redis.NewClient(options), nil
 }

@@ -7,6 +7,7 @@ import (
 	"awning/server/internal/auth"
 	"awning/server/internal/config"
 	"awning/server/internal/httpapi"
+	"awning/server/internal/jobs"
 	"awning/server/internal/mail"
 	"awning/server/internal/postgres"
 )
@@ -15,6 +16,7 @@ import (
 func (app *App) wireComponents(settings config.Server, mailer mail.Sender, logger *slog.Logger) error {
 	accounts := postgres.NewAccountRepository(app.database)
 	codes := postgres.NewCodeRepository(app.database)
+	feedback := postgres.NewFeedbackRepository(app.database)
 	rateLimitWindows := postgres.NewRateLimitRepository(app.database)
 	rateLimiter := &auth.RateLimiter{Secret: settings.JWTSecret, Windows: rateLimitWindows}
 	codeService := &auth.CodeService{
@@ -26,6 +28,14 @@ func (app *App) wireComponents(settings config.Server, mailer mail.Sender, logge
 	}
 	hub := announcements.NewHub()
 	app.announcer = announcements.NewAnnouncer(hub, app.redisClient, logger)
+	app.jobRunner = jobs.NewRunner(&jobs.Tasks{
+		Accounts:         accounts,
+		Codes:            codes,
+		RateLimitWindows: rateLimitWindows,
+		Feedback:         feedback,
+		Mailer:           mailer,
+		FeedbackAddress:  settings.FeedbackAddress,
+	}, app.redisClient, settings.JobInterval, logger)
 
 	var err error
 	app.httpServer, err = httpapi.NewServer(httpapi.Dependencies{
@@ -33,6 +43,8 @@ func (app *App) wireComponents(settings config.Server, mailer mail.Sender, logge
 		Logger:        logger,
 		Database:      app.database,
 		Accounts:      accounts,
+		Feedback:      feedback,
+		Photos:        postgres.NewPhotoRepository(app.database),
 		Authenticator: &auth.Authenticator{Accounts: accounts},
 		Codes:         codeService,
 		RateLimiter:   rateLimiter,

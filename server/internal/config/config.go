@@ -4,6 +4,7 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"net/mail"
 	"net/netip"
 	"time"
 
@@ -57,6 +58,8 @@ func LoadServer(environment map[string]string) (Server, error) {
 		return Server{}, err
 	case len(settings.JWTSecret) < minSecretLength:
 		return Server{}, fmt.Errorf("JWT_SECRET must have at least %d characters, got %d", minSecretLength, len(settings.JWTSecret))
+	case !isMailAddress(settings.FeedbackAddress):
+		return Server{}, fmt.Errorf("FEEDBACK_ADDRESS must be a mail address, got %q", settings.FeedbackAddress)
 	case settings.DatabaseMaxConnections < 2:
 		return Server{}, fmt.Errorf("DATABASE_MAX_CONNECTIONS must be at least 2, got %d", settings.DatabaseMaxConnections)
 	case settings.JobInterval < time.Second:
@@ -65,6 +68,11 @@ func LoadServer(environment map[string]string) (Server, error) {
 		return Server{}, fmt.Errorf("SOCKET_HEARTBEAT must be above 0s and at most 25s, got %s", settings.SocketHeartbeat)
 	}
 	return settings, nil
+}
+
+func isMailAddress(address string) bool {
+	_, err := mail.ParseAddress(address)
+	return err == nil
 }
 
 // LoadSMTP reads the mail settings in environment.

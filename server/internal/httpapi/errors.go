@@ -37,6 +37,17 @@ var statusByErrorCode = map[api.ErrorCode]int{
 	api.ErrorCodeUnavailable:            http.StatusServiceUnavailable,
 }
 
+// handleProtocolError answers a request that could not be read, and whose connection closes next.
+// logRequest handles the errors of all other requests.
+func (h *handler) handleProtocolError(c *fiber.Ctx, err error) error {
+	requestLingeringClose(c)
+	// Fiber reports a connection that broke mid-request as a 502.
+	if errors.Is(err, fiber.ErrBadGateway) {
+		err = fiber.ErrRequestTimeout
+	}
+	return h.handleError(c, err)
+}
+
 // handleError writes every failure in the contract's Error shape.
 func (h *handler) handleError(c *fiber.Ctx, err error) error {
 	failure, status := classifyError(err)

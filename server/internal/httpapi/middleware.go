@@ -9,6 +9,7 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/cors"
+	"github.com/gofiber/fiber/v2/middleware/limiter"
 	"github.com/gofiber/fiber/v2/middleware/recover"
 
 	"awning/server/api"
@@ -34,9 +35,24 @@ func (h *handler) logRequest(c *fiber.Ctx) error {
 
 func newRecovery(logger *slog.Logger) fiber.Handler {
 	return recover.New(recover.Config{
-		EnableStackTrace: true,
-		StackTraceHandler: func(_ *fiber.Ctx, cause any) {
-			logger.Error("handler panicked", "cause", cause, "stack", string(debug.Stack()))
+		EnableStackTrace:  true,
+		StackTraceHandler: func(_ *fiber.Ctx, cause any) { logPanic(logger, cause) },
+	})
+}
+
+func logPanic(logger *slog.Logger, cause any) {
+	logger.Error("handler panicked", "cause", cause, "stack", string(debug.Stack()))
+}
+
+// newFloodLimit counts in this replica's memory, so a refusal costs no query.
+func (h *handler) newFloodLimit() fiber.Handler {
+	maxCount := h.Settings.Limits.RequestsPerClientPerMinute
+	return limiter.New(limiter.Config{
+		Max:          maxCount,
+		Expiration:   time.Minute,
+		KeyGenerator: h.getClientKey,
+		LimitReached: func(*fiber.Ctx) error {
+			return pos.Errorf(api.ErrorCodeRateLimited, "the limit of %d requests per minute is reached", maxCount)
 		},
 	})
 }

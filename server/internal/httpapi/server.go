@@ -35,6 +35,8 @@ type Dependencies struct {
 	Logger        *slog.Logger
 	Database      *postgres.Database
 	Accounts      *postgres.AccountRepository
+	Feedback      *postgres.FeedbackRepository
+	Photos        *postgres.PhotoRepository
 	Authenticator *auth.Authenticator
 	Codes         *auth.CodeService
 	RateLimiter   *auth.RateLimiter
@@ -50,7 +52,8 @@ type handler struct {
 
 // Server is the HTTP server.
 type Server struct {
-	app *fiber.App
+	app          *fiber.App
+	closeSockets context.CancelFunc
 }
 
 // NewServer returns a server that is not listening yet.
@@ -66,15 +69,17 @@ func NewServer(dependencies Dependencies) (*Server, error) {
 		StrictRouting:                true,
 		DisablePreParseMultipartForm: true,
 		DisableStartupMessage:        true,
-		ErrorHandler:                 h.handleError,
+		ErrorHandler:                 h.handleProtocolError,
 	})
-	app.Use(h.logRequest, newRecovery(h.Logger), newCORS(h.Settings.CORSAllowedHosts), refuseEncodedBody)
+	app.Use(h.logRequest, newRecovery(h.Logger), newCORS(h.Settings.CORSAllowedHosts), h.newFloodLimit(), refuseEncodedBody)
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	if err := h.registerGuards(app); err != nil {
 		return nil, err
 	}
 	RegisterHandlers(app, NewStrictHandler(h, nil))
-	return &Server{app: app}, nil
+	socketCtx, closeSockets := context.WithCancel(context.Background())
+	app.Get("/sync/socket", h.newSocketHandlers(socketCtx)...)
+	return &Server{app: app, closeSockets: closeSockets}, nil
 }
 
 // Mount serves GET requests to a path outside the contract, without authentication.
@@ -84,10 +89,11 @@ func (server *Server) Mount(path string, httpHandler http.Handler) {
 
 // Serve accepts connections until Shutdown is called.
 func (server *Server) Serve(listener net.Listener) error {
-	return server.app.Listener(listener)
+	return server.app.Listener(lingeringListener{listener})
 }
 
-// Shutdown stops accepting connections, and waits for running requests until ctx is done.
+// Shutdown closes the sockets and the listener, and waits for running requests until ctx is done.
 func (server *Server) Shutdown(ctx context.Context) error {
+	server.closeSockets()
 	return server.app.ShutdownWithContext(ctx)
 }

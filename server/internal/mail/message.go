@@ -79,3 +79,13 @@ func ComposeCodeMessage(to string, purpose CodePurpose, language api.Language, c
 		Body:    fmt.Sprintf(template.body, code, int(lifetime.Minutes())),
 	}
 }
+
+// ComposeFeedbackMessage returns the mail that forwards feedback. A reply goes to its author.
+func ComposeFeedbackMessage(to, authorEmail string, feedback api.Feedback) Message {
+	return Message{
+		To:      to,
+		ReplyTo: authorEmail,
+		Subject: fmt.Sprintf("Awning feedback: %s", feedback.Category),
+		Body:    fmt.Sprintf("%s\n\n-- \nFrom: %s\nFeedback id: %s\n", feedback.Message, authorEmail, feedback.ID),
+	}
+}
