@@ -43,6 +43,7 @@ func (app *App) wireComponents(settings config.Server, mailer mail.Sender, logge
 		Logger:        logger,
 		Database:      app.database,
 		Accounts:      accounts,
+		Stores:        postgres.NewStoreRepository(app.database),
 		Feedback:      feedback,
 		Photos:        postgres.NewPhotoRepository(app.database),
 		Authenticator: &auth.Authenticator{Accounts: accounts},

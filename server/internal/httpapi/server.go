@@ -35,6 +35,7 @@ type Dependencies struct {
 	Logger        *slog.Logger
 	Database      *postgres.Database
 	Accounts      *postgres.AccountRepository
+	Stores        *postgres.StoreRepository
 	Feedback      *postgres.FeedbackRepository
 	Photos        *postgres.PhotoRepository
 	Authenticator *auth.Authenticator
@@ -76,6 +77,7 @@ func NewServer(dependencies Dependencies) (*Server, error) {
 	if err := h.registerGuards(app); err != nil {
 		return nil, err
 	}
+	app.Post("/sync/push", h.pushRows)
 	RegisterHandlers(app, NewStrictHandler(h, nil))
 	socketCtx, closeSockets := context.WithCancel(context.Background())
 	app.Get("/sync/socket", h.newSocketHandlers(socketCtx)...)
