@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net/mail"
 	"net/netip"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -15,18 +16,33 @@ const minSecretLength = 32
 
 // Server holds every setting except those of the mail transport. docs/deployment.md describes them.
 type Server struct {
-	ListenAddress          string         `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
-	DatabaseURL            string         `env:"DATABASE_URL,notEmpty"`
-	DatabaseMaxConnections int            `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
-	RedisURL               string         `env:"REDIS_URL,notEmpty"`
-	JWTSecret              string         `env:"JWT_SECRET,notEmpty"`
-	FeedbackAddress        string         `env:"FEEDBACK_ADDRESS,notEmpty"`
-	TrustedProxies         []netip.Prefix `env:"TRUSTED_PROXIES"`
-	CORSAllowedHosts       []string       `env:"CORS_ALLOWED_HOSTS"`
-	JobInterval            time.Duration  `env:"JOB_INTERVAL" envDefault:"1m"`
-	SocketHeartbeat        time.Duration  `env:"SOCKET_HEARTBEAT" envDefault:"20s"`
-	LogLevel               slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
-	Limits                 Limits         `envPrefix:"LIMIT_"`
+	ListenAddress          string        `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	DatabaseURL            string        `env:"DATABASE_URL,notEmpty"`
+	DatabaseMaxConnections int           `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+	RedisURL               string        `env:"REDIS_URL,notEmpty"`
+	JWTSecret              string        `env:"JWT_SECRET,notEmpty"`
+	FeedbackAddress        string        `env:"FEEDBACK_ADDRESS,notEmpty"`
+	TrustedProxies         []Network     `env:"TRUSTED_PROXIES"`
+	CORSAllowedHosts       []string      `env:"CORS_ALLOWED_HOSTS"`
+	JobInterval            time.Duration `env:"JOB_INTERVAL" envDefault:"1m"`
+	SocketHeartbeat        time.Duration `env:"SOCKET_HEARTBEAT" envDefault:"20s"`
+	LogLevel               slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
+	Limits                 Limits        `envPrefix:"LIMIT_"`
+}
+
+// Network is an address range. Its text form is CIDR notation, or one address.
+type Network struct {
+	netip.Prefix
+}
+
+// UnmarshalText implements encoding.TextUnmarshaler.
+func (network *Network) UnmarshalText(text []byte) error {
+	trimmed := strings.TrimSpace(string(text))
+	if address, err := netip.ParseAddr(trimmed); err == nil {
+		network.Prefix = netip.PrefixFrom(address, address.BitLen())
+		return nil
+	}
+	return network.Prefix.UnmarshalText([]byte(trimmed))
 }
 
 // Limits holds the rate limits. A client is one IPv4 address or one IPv6 /64 network.

@@ -6,6 +6,8 @@ import (
 	"strings"
 
 	"github.com/gofiber/fiber/v2"
+
+	"awning/server/internal/config"
 )
 
 // ipv6ClientPrefixBits is the size of the network that one subscriber is usually given.
@@ -13,7 +15,7 @@ const ipv6ClientPrefixBits = 64
 
 // getClientAddress returns the nearest address that is not a trusted proxy. It reads
 // X-Forwarded-For from the right, because the client chooses what stands on the left.
-func getClientAddress(c *fiber.Ctx, trustedProxies []netip.Prefix) netip.Addr {
+func getClientAddress(c *fiber.Ctx, trustedProxies []config.Network) netip.Addr {
 	address, _ := netip.AddrFromSlice(c.Context().RemoteIP())
 	address = address.Unmap()
 
@@ -22,7 +24,7 @@ func getClientAddress(c *fiber.Ctx, trustedProxies []netip.Prefix) netip.Addr {
 		hops = append(hops, strings.Split(string(header), ",")...)
 	}
 	for _, hop := range slices.Backward(hops) {
-		isTrusted := slices.ContainsFunc(trustedProxies, func(network netip.Prefix) bool { return network.Contains(address) })
+		isTrusted := slices.ContainsFunc(trustedProxies, func(network config.Network) bool { return network.Contains(address) })
 		hopAddress, err := parseHopAddress(strings.TrimSpace(hop))
 		if !isTrusted || err != nil {
 			break

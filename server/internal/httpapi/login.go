@@ -27,7 +27,7 @@ func (h *handler) Login(ctx context.Context, request LoginRequestObject) (LoginR
 	if err := h.Codes.ConsumeCode(ctx, email, mail.PurposeSignIn, *body.Code); err != nil {
 		return nil, err
 	}
-	session, revisions, err := h.Accounts.StartSession(ctx, email, *body.DeviceID, cleanText(getValueOrZero(body.DeviceName)))
+	session, revisions, err := h.Accounts.StartSession(ctx, email, *body.DeviceID, cleanText(pos.GetValueOrZero(body.DeviceName)))
 	if err != nil {
 		return nil, err
 	}
@@ -58,7 +58,7 @@ func (h *handler) sendCode(ctx context.Context, email string, purpose mail.CodeP
 	return h.Codes.SendCode(ctx, auth.CodeRequest{
 		Email:     email,
 		Purpose:   purpose,
-		Language:  getValueOrZero(language),
+		Language:  pos.GetValueOrZero(language),
 		ClientKey: getRequestClientKey(ctx),
 	})
 }
