@@ -55,3 +55,11 @@ export function toSearchKey(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replaceAll('đ', 'd');
 }
+
+/** Sorts without regard to case or accents. On Android, `Intl.Collator` calls Java per comparison. */
+export function sortByName<Item extends {name: string}>(items: readonly Item[]): Item[] {
+  return items
+    .map(item => ({item, key: toSearchKey(item.name)}))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({item}) => item);
+}

@@ -1,0 +1,56 @@
+import {selectWaitingRowCount} from '../features/outbox/selectors';
+import {selectAccount} from '../features/session/selectors';
+import {syncEpochChanged} from '../features/sync/pullSlice';
+import {selectRefreshableIds} from '../features/sync/selectors';
+import {ApiError} from '../services/api/apiError';
+import {createPuller, refreshStaleRecords} from './pull';
+import {createPusher} from './push';
+import {removeExpiredDays, removeExpiredOutboxRows} from './retention';
+import {renewTokenIfDue} from './tokenRenewal';
+import type {SyncContext} from './types';
+
+/** Returns a function that pushes until the Outbox is empty, then pulls. Run one call at a time. */
+export function createSyncLoop(context: SyncContext): () => Promise<void> {
+  const {commit, dispatch, getState} = context;
+  const pushBatch = createPusher(context);
+  const pullPage = createPuller(context);
+
+  /** Makes one request, and resolves true when nothing is left to do. */
+  async function runStep(): Promise<boolean> {
+    if (selectWaitingRowCount(getState()) > 0) {
+      await pushBatch();
+      return false;
+    }
+    // The pull goes first, since only it notices a restored backup, which lacks recent records.
+    if (!(await pullPage())) {
+      return false;
+    }
+    if (selectRefreshableIds(getState()).length > 0) {
+      await refreshStaleRecords(context);
+      return false;
+    }
+    return true;
+  }
+
+  async function adoptNewEpoch(error: unknown): Promise<boolean> {
+    const syncEpoch = error instanceof ApiError ? error.syncEpoch : undefined;
+    if (!syncEpoch || syncEpoch === getState().pull.syncEpoch) {
+      throw error;
+    }
+    await commit(() => dispatch(syncEpochChanged(syncEpoch)));
+    return false;
+  }
+
+  return async function runSync() {
+    if (!selectAccount(getState()).hasStore) {
+      return;
+    }
+    let isComplete = false;
+    while (!isComplete) {
+      isComplete = await runStep().catch(adoptNewEpoch);
+    }
+    await removeExpiredDays(context);
+    await removeExpiredOutboxRows(context);
+    await renewTokenIfDue(context);
+  };
+}

@@ -1,0 +1,58 @@
+import {selectWaitingRowCount} from '../features/outbox/selectors';
+import {syncEnded, syncStarted} from '../features/sync/connectionSlice';
+import {selectRefreshableIds} from '../features/sync/selectors';
+import type {RootState} from '../features/types';
+import {createSyncLoop} from './syncLoop';
+import type {SyncContext} from './types';
+
+export interface SyncRunner {
+  /** Starts the loop, or joins the running one, which then also sees everything up to this call. */
+  syncNow(): Promise<void>;
+  /** Like `syncNow`, but a running loop repeats only if it stops short of `revision`. */
+  syncToRevision(revision: number): Promise<void>;
+}
+
+function hasWorkLeft(state: RootState, requiredRevision: number): boolean {
+  return (
+    selectWaitingRowCount(state) > 0 ||
+    selectRefreshableIds(state).length > 0 ||
+    state.pull.revision < requiredRevision
+  );
+}
+
+/** Runs one sync loop at a time, and reports the outcome of each run to `onEnd`. */
+export function createSyncRunner(
+  context: SyncContext,
+  onEnd: (hasFailed: boolean) => void,
+): SyncRunner {
+  const {dispatch, getState} = context;
+  const runLoop = createSyncLoop(context);
+  let currentRun: Promise<void> | undefined;
+  let requiredRevision = 0;
+
+  async function runUntilCurrent(): Promise<void> {
+    let hasFailed = true;
+    try {
+      do {
+        requiredRevision = 0;
+        await runLoop();
+      } while (hasWorkLeft(getState(), requiredRevision));
+      hasFailed = false;
+    } finally {
+      currentRun = undefined;
+      dispatch(syncEnded({hasFailed}));
+      onEnd(hasFailed);
+    }
+  }
+
+  function syncToRevision(revision: number): Promise<void> {
+    requiredRevision = Math.max(requiredRevision, revision);
+    if (!currentRun) {
+      currentRun = runUntilCurrent();
+      dispatch(syncStarted());
+    }
+    return currentRun;
+  }
+
+  return {syncNow: () => syncToRevision(Infinity), syncToRevision};
+}
