@@ -13,6 +13,7 @@ import (
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/adaptor"
 	"github.com/gofiber/fiber/v2/middleware/compress"
+	"golang.org/x/sync/semaphore"
 
 	"awning/server/internal/announcements"
 	"awning/server/internal/auth"
@@ -49,6 +50,7 @@ type Dependencies struct {
 type handler struct {
 	StrictServerInterface
 	Dependencies
+	menuReads *semaphore.Weighted
 }
 
 // Server is the HTTP server.
@@ -59,7 +61,7 @@ type Server struct {
 
 // NewServer returns a server that is not listening yet.
 func NewServer(dependencies Dependencies) (*Server, error) {
-	h := &handler{Dependencies: dependencies}
+	h := &handler{Dependencies: dependencies, menuReads: semaphore.NewWeighted(maxConcurrentMenuReads)}
 	app := fiber.New(fiber.Config{
 		BodyLimit:                    maxBodyBytes,
 		ReadBufferSize:               maxHeaderBytes,

@@ -5,12 +5,7 @@ import (
 	"slices"
 
 	"awning/server/api"
-)
-
-const (
-	maxProductCount        = 2_000
-	maxVariantCount        = 4_000
-	maxProductVariantCount = 50
+	"awning/server/internal/pos"
 )
 
 // menuBuilder groups entries into products, and collects the errors of their rows.
@@ -60,11 +55,11 @@ func (m *menuBuilder) addEntry(row entry) {
 	}
 
 	product := &group.product
-	switch variants := getOrZero(product.Variants); {
+	switch variants := pos.GetValueOrZero(product.Variants); {
 	case row.variantName == "":
 		product.Price, product.StockThousandths = row.price, row.stockThousandths
-	case len(variants) == maxProductVariantCount:
-		cause := newLimitProblem(api.MenuErrorCodeTooManyProductVariants, maxProductVariantCount)
+	case len(variants) == pos.MaxVariantsPerProduct:
+		cause := newLimitProblem(api.MenuErrorCodeTooManyProductVariants, pos.MaxVariantsPerProduct)
 		m.addError(row.rowNumber, row.name, cause.withValue(api.MenuFieldVariant, row.variantName))
 		return
 	default:
@@ -75,7 +70,7 @@ func (m *menuBuilder) addEntry(row entry) {
 	group.variantKeys = append(group.variantKeys, variantKey)
 
 	if row.tracksStock != nil {
-		product.TracksStock = new(*row.tracksStock || getOrZero(product.TracksStock))
+		product.TracksStock = new(*row.tracksStock || pos.GetValueOrZero(product.TracksStock))
 	}
 	mergeSharedValue(&product.Cost, row.cost, api.MenuFieldCost, &row)
 	mergeSharedValue(&product.LowStockThousandths, row.lowStockThousandths, api.MenuFieldLowStock, &row)
@@ -113,10 +108,10 @@ func (m *menuBuilder) findOrAddGroup(row entry) *productGroup {
 
 func (m *menuBuilder) buildPreview() (api.MenuPreview, *problem) {
 	switch {
-	case len(m.groups) > maxProductCount:
-		return api.MenuPreview{}, newLimitProblem(api.MenuErrorCodeTooManyProducts, maxProductCount)
-	case m.variantCount > maxVariantCount:
-		return api.MenuPreview{}, newLimitProblem(api.MenuErrorCodeTooManyVariants, maxVariantCount)
+	case len(m.groups) > pos.MaxProductCount:
+		return api.MenuPreview{}, newLimitProblem(api.MenuErrorCodeTooManyProducts, pos.MaxProductCount)
+	case m.variantCount > pos.MaxVariantCount:
+		return api.MenuPreview{}, newLimitProblem(api.MenuErrorCodeTooManyVariants, pos.MaxVariantCount)
 	case len(m.groups) == 0 && len(m.errors) == 0:
 		return api.MenuPreview{}, newProblem(api.MenuErrorCodeEmptyFile)
 	}
@@ -133,7 +128,7 @@ func withLowestVariantPrice(product api.MenuProduct) api.MenuProduct {
 	if product.Price != nil {
 		return product
 	}
-	for _, variant := range getOrZero(product.Variants) {
+	for _, variant := range pos.GetValueOrZero(product.Variants) {
 		if variant.Price != nil && (product.Price == nil || *variant.Price < *product.Price) {
 			product.Price, product.IsPriceFromVariants = variant.Price, new(true)
 		}

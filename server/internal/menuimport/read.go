@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"awning/server/api"
+	"awning/server/internal/pos"
 )
 
 const (
@@ -49,7 +50,7 @@ func (r *menuReader) readSource() (api.MenuPreview, *problem) {
 		return r.readText(*r.source.Text)
 	}
 
-	data := getOrZero(r.source.Base64)
+	data := pos.GetValueOrZero(r.source.Base64)
 	switch {
 	case len(data) > MaxSourceBytes:
 		return api.MenuPreview{}, newLimitProblem(api.MenuErrorCodeFileTooLarge, MaxSourceBytes)
@@ -81,13 +82,6 @@ func (r *menuReader) readText(text string) (api.MenuPreview, *problem) {
 		return api.MenuPreview{}, failure
 	}
 	return r.readTable(rows)
-}
-
-func getOrZero[T any](pointer *T) (value T) {
-	if pointer != nil {
-		value = *pointer
-	}
-	return value
 }
 
 func getPointerOrNil[T comparable](value T) *T {

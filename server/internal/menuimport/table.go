@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"awning/server/api"
+	"awning/server/internal/pos"
 )
 
 const (
@@ -116,7 +117,7 @@ func (r *menuReader) readProductRows(rows []row, layout api.MenuLayout) {
 }
 
 func (r *menuReader) newValueReader(records []record, isLoyverse bool) valueReader {
-	values := valueReader{currency: r.currency, isLoyverse: isLoyverse, decimalSeparator: getOrZero(r.source.DecimalSeparator)}
+	values := valueReader{currency: r.currency, isLoyverse: isLoyverse, decimalSeparator: pos.GetValueOrZero(r.source.DecimalSeparator)}
 	if values.decimalSeparator == "" {
 		values.decimalSeparator = values.inferDecimalSeparator(records)
 	}

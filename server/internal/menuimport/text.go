@@ -12,9 +12,8 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"awning/server/api"
+	"awning/server/internal/pos"
 )
-
-const maxNameLength = 80
 
 var (
 	lineEndReplacer   = strings.NewReplacer("\r\n", "\n", "\r", "\n")
@@ -65,8 +64,8 @@ func checkName(field api.MenuField, name string) *problem {
 	if strings.ContainsFunc(name, unicode.IsControl) || strings.ContainsRune(name, utf8.RuneError) {
 		return newProblem(api.MenuErrorCodeInvalidCharacter).withValue(field, name)
 	}
-	if utf8.RuneCountInString(name) > maxNameLength {
-		return newLimitProblem(api.MenuErrorCodeTextTooLong, maxNameLength).withValue(field, name)
+	if utf8.RuneCountInString(name) > pos.MaxNameLength {
+		return newLimitProblem(api.MenuErrorCodeTextTooLong, pos.MaxNameLength).withValue(field, name)
 	}
 	return nil
 }

@@ -2,13 +2,10 @@ package menuimport
 
 import (
 	"awning/server/api"
+	"awning/server/internal/pos"
 )
 
-const (
-	maxPrice               = 900_000_000
-	maxQuantityThousandths = 999_999_999_000
-	quantityDecimalCount   = 3
-)
+const quantityDecimalCount = 3
 
 // valueReader turns the cells of one source into amounts and quantities.
 type valueReader struct {
@@ -82,7 +79,7 @@ func (v valueReader) readAmount(amountCell cell) (amount, *problem) {
 	}
 
 	parsed = v.resolveWholeAmount(parsed).assumeDecimalSeparator(v.decimalSeparator)
-	minorUnits, isExact, failure := parsed.scale(v.currency.exponent, maxPrice)
+	minorUnits, isExact, failure := parsed.scale(v.currency.exponent, pos.MaxPrice)
 	if failure != nil {
 		return amount{}, failure
 	}
@@ -110,7 +107,7 @@ func (v valueReader) readQuantity(quantityCell cell, unitLabel api.UnitLabel) (i
 	if v.isLoyverse {
 		parsed = parsed.assumeDecimals()
 	}
-	thousandths, isExact, failure := parsed.scale(quantityDecimalCount, maxQuantityThousandths)
+	thousandths, isExact, failure := parsed.scale(quantityDecimalCount, pos.MaxStockThousandths)
 	if failure == nil && !isExact {
 		return 0, newLimitProblem(api.MenuErrorCodeTooManyDecimals, quantityDecimalCount)
 	}

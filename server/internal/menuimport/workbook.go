@@ -7,6 +7,7 @@ import (
 	"github.com/xuri/excelize/v2"
 
 	"awning/server/api"
+	"awning/server/internal/pos"
 )
 
 // maxWorkbookTextBytes bounds the text of all cells, since many can share one long string.
@@ -24,7 +25,7 @@ type sheet struct {
 }
 
 func (r *menuReader) readWorkbook(data []byte) (api.MenuPreview, *problem) {
-	menuSheet, otherSheetNames, failure := loadMenuSheet(data, getOrZero(r.source.SheetName))
+	menuSheet, otherSheetNames, failure := loadMenuSheet(data, pos.GetValueOrZero(r.source.SheetName))
 	if failure != nil {
 		return api.MenuPreview{}, failure
 	}
