@@ -43,7 +43,8 @@ CREATE INDEX sales_pull ON sales (store_id, business_date, revision);
 CREATE INDEX sales_history ON sales (store_id, business_date, paid_at, id);
 CREATE INDEX sales_paid_twice ON sales (store_id, business_date, paid_at, id) WHERE is_paid_twice;
 
--- variant_id is set only when the variant's own stock level moved.
+-- variant_id is set only when the variant's own stock level moved. The key ends with reason so that
+-- an id that a phone chose cannot collide with one that the server derived.
 CREATE TABLE stock_movements (
     store_id          uuid NOT NULL,
     product_id        uuid NOT NULL,
@@ -54,7 +55,7 @@ CREATE TABLE stock_movements (
     variant_id        uuid,
     sale_id           uuid,
     reason            text NOT NULL,
-    PRIMARY KEY (store_id, product_id, occurred_at, id)
+    PRIMARY KEY (store_id, product_id, occurred_at, id, reason)
 );
 
 -- The idempotency keys of the Outbox rows that were applied.
