@@ -30,10 +30,6 @@ func submitCode(server *apitest.Server, email, code string) apitest.Response {
 	return server.NewClient().Post("/auth/login", api.LoginRequest{Email: email, Code: &code, DeviceID: new(uuid.New())})
 }
 
-func renewAccount(client *apitest.Client) api.Account {
-	return apitest.Decode[api.Session](client.Post("/auth/renew", nil)).Account
-}
-
 func TestLoginCreatesAnAccountWithAThirtyDayToken(t *testing.T) {
 	client := apitest.StartServer(t).SignIn(sariEmail)
 
@@ -169,7 +165,7 @@ func TestRenewalExtendsTheToken(t *testing.T) {
 	renewed := client.WithToken(apitest.Decode[api.Session](client.Post("/auth/renew", nil)).Token)
 
 	assert.WithinDuration(t, time.Now().Add(30*24*time.Hour), renewed.ParseClaims().ExpiresAt.Time, time.Minute)
-	assert.Equal(t, client.Account, renewAccount(renewed))
+	assert.Equal(t, client.Account, renewed.RenewAccount())
 }
 
 func TestLogsHoldNoCodeTokenOrEmail(t *testing.T) {

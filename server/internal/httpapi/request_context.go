@@ -27,12 +27,3 @@ func getClaims(ctx context.Context) *auth.Claims {
 func getRequestClientKey(ctx context.Context) string {
 	return ctx.Value(clientKeyContextKey{}).(string)
 }
-
-// getValueOrZero returns the value of an optional property.
-func getValueOrZero[T any](optional *T) T {
-	if optional == nil {
-		var zero T
-		return zero
-	}
-	return *optional
-}

@@ -15,9 +15,9 @@ import (
 )
 
 const (
-	enqueueTimeout    = time.Second
-	workerCount       = 2
-	taskShutdownDelay = 5 * time.Second
+	enqueueTimeout      = time.Second
+	workerCount         = 2
+	taskShutdownTimeout = 5 * time.Second
 )
 
 // Runner enqueues every task at each interval, and works on the queue that replicas share.
@@ -38,7 +38,7 @@ func NewRunner(tasks *Tasks, redisClient *redis.Client, interval time.Duration, 
 		client:   asynq.NewClientFromRedisClient(redisClient),
 		worker: asynq.NewServerFromRedisClient(redisClient, asynq.Config{
 			Concurrency:     workerCount,
-			ShutdownTimeout: taskShutdownDelay,
+			ShutdownTimeout: taskShutdownTimeout,
 			Logger:          asynqLogger{logger},
 			ErrorHandler: asynq.ErrorHandlerFunc(func(_ context.Context, task *asynq.Task, err error) {
 				logger.Error("task failed", "task", task.Type(), "error", err)
@@ -47,8 +47,14 @@ func NewRunner(tasks *Tasks, redisClient *redis.Client, interval time.Duration, 
 	}
 }
 
-// Run works until ctx is done. It keeps running while Redis is down.
+// Run works from the end of the first interval until ctx is done. It keeps running while Redis is down.
 func (runner *Runner) Run(ctx context.Context) error {
+	ticker := time.NewTicker(runner.interval)
+	defer ticker.Stop()
+	if !waitForTick(ctx, ticker) {
+		return nil
+	}
+
 	handlers := runner.tasks.listHandlers()
 	mux := asynq.NewServeMux()
 	for taskType, handle := range handlers {
@@ -59,17 +65,23 @@ func (runner *Runner) Run(ctx context.Context) error {
 	}
 	defer runner.worker.Shutdown()
 
-	ticker := time.NewTicker(runner.interval)
-	defer ticker.Stop()
 	for {
-		select {
-		case <-ctx.Done():
-			return nil
-		case <-ticker.C:
-			for taskType := range handlers {
-				runner.enqueueTask(ctx, taskType)
-			}
+		for taskType := range handlers {
+			runner.enqueueTask(ctx, taskType)
 		}
+		if !waitForTick(ctx, ticker) {
+			return nil
+		}
+	}
+}
+
+// waitForTick returns false if ctx is done first.
+func waitForTick(ctx context.Context, ticker *time.Ticker) bool {
+	select {
+	case <-ticker.C:
+		return true
+	case <-ctx.Done():
+		return false
 	}
 }
 

@@ -8,6 +8,8 @@ import (
 	"unicode"
 
 	"github.com/google/uuid"
+	"golang.org/x/text/cases"
+	"golang.org/x/text/unicode/norm"
 
 	"awning/server/api"
 )
@@ -82,6 +84,16 @@ func NormalizeCode(input string) string {
 
 func isInvisible(character rune) bool {
 	return unicode.IsSpace(character) || unicode.In(character, unicode.Cc, unicode.Cf)
+}
+
+// IsSameStoreName compares a typed name with the stored one, ignoring case, spacing, Unicode
+// composition and the curly apostrophe that phone keyboards substitute.
+func IsSameStoreName(typed, stored string) bool {
+	normalize := func(name string) string {
+		name = strings.NewReplacer("’", "'", "‘", "'").Replace(norm.NFKC.String(name))
+		return cases.Fold().String(strings.Join(strings.FieldsFunc(name, isInvisible), " "))
+	}
+	return normalize(typed) == normalize(stored)
 }
 
 // GenerateReferralCode returns a random code of eight characters.

@@ -47,3 +47,9 @@ func TestGenerateReferralCodeOmitsConfusableCharacters(t *testing.T) {
 		assert.Regexp(t, `^[A-HJ-NP-Z2-9]{8}$`, pos.GenerateReferralCode())
 	}
 }
+
+func TestIsSameStoreNameIgnoresHowANameWasTyped(t *testing.T) {
+	for _, typed := range []string{"Sari's Café", "  SARI'S   CAFÉ ", "Sari’s Cafe\u0301"} {
+		assert.True(t, pos.IsSameStoreName(typed, "Sari's Café"), typed)
+	}
+}
