@@ -11,6 +11,7 @@ import (
 	"github.com/gofiber/fiber/v2/middleware/cors"
 	"github.com/gofiber/fiber/v2/middleware/limiter"
 	"github.com/gofiber/fiber/v2/middleware/recover"
+	"github.com/valyala/fasthttp"
 
 	"awning/server/api"
 	"awning/server/internal/pos"
@@ -75,4 +76,18 @@ func refuseEncodedBody(c *fiber.Ctx) error {
 		return pos.Errorf(api.ErrorCodeUnsupportedEncoding, "a request must not have a Content-Encoding header")
 	}
 	return c.Next()
+}
+
+// refuseUnknownMethods runs before the router, whose own refusal lacks the Error shape.
+func (h *handler) refuseUnknownMethods(app *fiber.App) {
+	route := app.Server().Handler
+	app.Server().Handler = func(request *fasthttp.RequestCtx) {
+		if slices.Contains(fiber.DefaultMethods, string(request.Method())) {
+			route(request)
+			return
+		}
+		c := app.AcquireCtx(request)
+		defer app.ReleaseCtx(c)
+		_ = h.handleError(c, fiber.ErrMethodNotAllowed)
+	}
 }

@@ -74,6 +74,7 @@ func NewServer(dependencies Dependencies) (*Server, error) {
 		DisableStartupMessage:        true,
 		ErrorHandler:                 h.handleProtocolError,
 	})
+	h.refuseUnknownMethods(app)
 	app.Use(h.logRequest, newRecovery(h.Logger), newCORS(h.Settings.CORSAllowedHosts), h.newFloodLimit(), refuseEncodedBody)
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	if err := h.registerGuards(app); err != nil {
