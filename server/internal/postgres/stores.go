@@ -108,7 +108,8 @@ func readRevision(tx *gorm.DB, storeID uuid.UUID, lockingClause string) (int64, 
 		return 0, fmt.Errorf("read revision of store %s: %w", storeID, result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return 0, pos.Errorf(api.ErrorCodeAccountDeleted, "store %s was deleted", storeID)
+		// The retry goes through authentication, which tells a purge from a restored backup.
+		return 0, pos.Errorf(api.ErrorCodeUnavailable, "store %s does not exist; retry later", storeID)
 	}
 	return row.Revision, nil
 }
