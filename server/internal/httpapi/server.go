@@ -51,6 +51,7 @@ type handler struct {
 	StrictServerInterface
 	Dependencies
 	menuReads *semaphore.Weighted
+	exports   *semaphore.Weighted
 }
 
 // Server is the HTTP server.
@@ -61,7 +62,11 @@ type Server struct {
 
 // NewServer returns a server that is not listening yet.
 func NewServer(dependencies Dependencies) (*Server, error) {
-	h := &handler{Dependencies: dependencies, menuReads: semaphore.NewWeighted(maxConcurrentMenuReads)}
+	h := &handler{
+		Dependencies: dependencies,
+		menuReads:    semaphore.NewWeighted(maxConcurrentMenuReads),
+		exports:      semaphore.NewWeighted(maxConcurrentExports),
+	}
 	app := fiber.New(fiber.Config{
 		BodyLimit:                    maxBodyBytes,
 		ReadBufferSize:               maxHeaderBytes,
