@@ -1,0 +1,24 @@
+import type {Unsubscribe} from '../../src/services/types';
+
+export interface Observable<State> {
+  getState(): State;
+  setState(change: Partial<State>): void;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+/** State that a stand-in holds and that `useSyncExternalStore` can read. */
+export function createObservable<State extends object>(initialState: State): Observable<State> {
+  const listeners = new Set<() => void>();
+  let state = initialState;
+  return {
+    getState: () => state,
+    setState(change) {
+      state = {...state, ...change};
+      [...listeners].forEach(listener => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

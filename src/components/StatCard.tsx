@@ -1,0 +1,31 @@
+import {StyleSheet} from 'react-native';
+
+import type {ColorName} from '../theme';
+import {AmountText} from './AmountText';
+import {AppText} from './AppText';
+import {Card} from './Card';
+
+interface StatCardProps {
+  label: string;
+  value: string;
+  caption?: string;
+  color?: ColorName;
+  onPress?(): void;
+}
+
+/** A labelled figure. Cards in one `Row` share its width. */
+export function StatCard({label, value, caption, color, onPress}: StatCardProps) {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <AppText variant="label">{label}</AppText>
+      <AmountText variant="title" color={color}>
+        {value}
+      </AmountText>
+      {caption ? <AppText variant="secondary">{caption}</AppText> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flex: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: 2},
+});

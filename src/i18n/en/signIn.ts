@@ -1,0 +1,36 @@
+export const signIn = {
+  appName: 'Awning',
+  tagline: 'The cashier for your food stall.\nFree, no ads, works without signal.',
+  start: 'Sign in with email',
+  newHere: 'New here? The same button opens your stall.',
+  switchLanguage: 'Bahasa Indonesia',
+  firstSignInOffline: 'Internet needed for first sign-in',
+  signedOut: {
+    unauthorized: 'You were signed out. Your sales are kept on this phone until you sign in again.',
+    deletionPending: 'This account will be deleted. Sign in within 7 days to keep it.',
+    accountDeleted: 'This account was deleted, and its data was removed from this phone.',
+  },
+  email: {
+    title: "What's your email?",
+    message: "We'll send you a 6-digit code. No password needed.",
+    label: 'Email',
+    placeholder: 'name@example.com',
+    submit: 'Send code',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    label: 'Code',
+    incomplete: 'Enter all 6 digits.',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way',
+  },
+  deletion: {
+    title: 'Keep your account?',
+    message: 'This account and all of its store data will be deleted on {{date}}.',
+    keep: 'Keep account',
+    leave: 'Not now',
+  },
+};

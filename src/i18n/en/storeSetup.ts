@@ -1,0 +1,15 @@
+export const storeSetup = {
+  title: 'Set up your stall',
+  message: 'You can change these later in Settings.',
+  storeName: 'Store name',
+  storeNamePlaceholder: 'As it appears on your sign',
+  ownerName: 'Your name',
+  ownerNameHint: 'Shown on receipts as the cashier.',
+  receiptFooter: 'Receipt footer',
+  defaultFooter: 'Thank you, see you again!',
+  currency: 'Currency',
+  currencyHint: 'Prices will look like {{example}}. This is fixed once you add a product.',
+  submit: 'Open my stall',
+  cashierPosition: 'Cashier',
+  managerPosition: 'Manager',
+};

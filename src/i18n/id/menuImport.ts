@@ -1,0 +1,3 @@
+import type {menuImport as english} from '../en/menuImport';
+
+export const menuImport: typeof english = {};

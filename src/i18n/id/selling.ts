@@ -1,0 +1,3 @@
+import type {selling as english} from '../en/selling';
+
+export const selling: typeof english = {};

@@ -1,0 +1,17 @@
+import type {storeSetup as english} from '../en/storeSetup';
+
+export const storeSetup: typeof english = {
+  title: 'Siapkan warung Anda',
+  message: 'Bisa diubah nanti di Pengaturan.',
+  storeName: 'Nama toko',
+  storeNamePlaceholder: 'Seperti di spanduk Anda',
+  ownerName: 'Nama Anda',
+  ownerNameHint: 'Tampil di struk sebagai kasir.',
+  receiptFooter: 'Catatan kaki struk',
+  defaultFooter: 'Terima kasih, sampai jumpa!',
+  currency: 'Mata uang',
+  currencyHint: 'Harga akan tampil seperti {{example}}. Tidak bisa diubah setelah ada produk.',
+  submit: 'Buka warung saya',
+  cashierPosition: 'Kasir',
+  managerPosition: 'Manajer',
+};

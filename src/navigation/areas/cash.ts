@@ -1,0 +1,7 @@
+import type {AreaRegistration} from '../types';
+
+export type CashParams = {
+  CashCount: undefined;
+};
+
+export const cashArea: AreaRegistration = {};

@@ -1,0 +1,7 @@
+import type {AreaRegistration} from '../types';
+
+export type MenuImportParams = {
+  MenuImport: undefined;
+};
+
+export const menuImportArea: AreaRegistration = {};

@@ -1,0 +1,7 @@
+import type {AreaRegistration} from '../types';
+
+export type PrintingParams = {
+  PrinterSettings: undefined;
+};
+
+export const printingArea: AreaRegistration = {};

@@ -1,0 +1,7 @@
+import type {AreaRegistration} from '../types';
+
+export type ReceivablesParams = {
+  Receivables: undefined;
+};
+
+export const receivablesArea: AreaRegistration = {};

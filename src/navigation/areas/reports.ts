@@ -1,0 +1,7 @@
+import type {AreaRegistration} from '../types';
+
+export type ReportsParams = {
+  Reports: undefined;
+};
+
+export const reportsArea: AreaRegistration = {};
