@@ -23,12 +23,14 @@ function findSavedLine(cart: Cart, lineId: string): Line | undefined {
   return cart.savedOrder?.lines.find(line => line.id === lineId);
 }
 
-export function replaceLine(cart: Cart, newLine: Line): Cart {
+function replaceLine(cart: Cart, newLine: Line): Cart {
   return {...cart, lines: cart.lines.map(line => (line.id === newLine.id ? newLine : line))};
 }
 
+/** A new order's name, note and discount go with its last line, and never reach the next customer. */
 export function removeLine(cart: Cart, lineId: string): Cart {
-  return {...cart, lines: cart.lines.filter(line => line.id !== lineId)};
+  const lines = cart.lines.filter(line => line.id !== lineId);
+  return lines.length > 0 || cart.savedOrder ? {...cart, lines} : EMPTY_CART;
 }
 
 /** Merges into an identical line, but never into a saved one, which another phone may also edit. */
@@ -82,24 +84,56 @@ export function listRemovedLineIds(cart: Cart): string[] {
   return cart.savedOrder?.lines.map(line => line.id).filter(id => !lineIds.has(id)) ?? [];
 }
 
+function isEdited(cart: Cart, field: 'name' | 'note' | 'discount'): boolean {
+  if (field === 'discount') {
+    const savedDiscount = cart.savedOrder?.discount;
+    return (
+      cart.discount?.kind !== savedDiscount?.kind || cart.discount?.value !== savedDiscount?.value
+    );
+  }
+  return cart[field] !== cart.savedOrder?.[field];
+}
+
 /** Returns true when replacing the cart would lose something that the cashier entered. */
 export function hasUnsavedChanges(cart: Cart): boolean {
   if (!cart.savedOrder) {
     return cart.lines.length > 0;
   }
-  const describeDetails = ({name, note, discount}: Cart | Order) =>
-    JSON.stringify([name, note, discount?.kind, discount?.value]);
   return (
     listChangedLines(cart).length + listRemovedLineIds(cart).length > 0 ||
-    describeDetails(cart) !== describeDetails(cart.savedOrder)
+    isEdited(cart, 'name') ||
+    isEdited(cart, 'note') ||
+    isEdited(cart, 'discount')
   );
+}
+
+/** Applies the cashier's unsaved edits to `order`, a newer version of the order that the cart edits. */
+export function rebaseCart(cart: Cart, order: Order): Cart {
+  const removedLineIds = new Set(listRemovedLineIds(cart));
+  const changedLinesById = new Map(listChangedLines(cart).map(line => [line.id, line]));
+  const keptLines = order.lines
+    .filter(line => !removedLineIds.has(line.id))
+    .map(line => changedLinesById.get(line.id) ?? line);
+  const addedLines = listAddedLines(cart).filter(
+    line => !order.lines.some(({id}) => id === line.id),
+  );
+  return {
+    ...cart,
+    savedOrder: order,
+    lines: [...keptLines, ...addedLines],
+    name: isEdited(cart, 'name') ? cart.name : order.name,
+    note: isEdited(cart, 'note') ? cart.note : order.note,
+    discount: isEdited(cart, 'discount') ? cart.discount : order.discount,
+  };
 }
 
 /** Returns what is left to charge after another phone paid or cancelled the cart's order. */
 export function detachClosedOrder(cart: Cart, {number, deviceLetter, status}: Order): Cart {
+  const lines = listAddedLines(cart);
   return {
     saleId: cart.saleId,
-    lines: listAddedLines(cart),
+    lines,
+    name: lines.length > 0 ? cart.name : undefined,
     closedElsewhere: {number, deviceLetter, status},
   };
 }

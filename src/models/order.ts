@@ -1,7 +1,7 @@
+import {sumBy} from '../utils/collections';
 import {calculatePercentDiscount} from './money';
 import {isMeasured, THOUSANDTHS_PER_UNIT} from './quantity';
 import type {Discount, Line, Order} from './types';
-import {sumBy} from '../utils/collections';
 
 export interface OrderTotals {
   subtotal: number;

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {detachClosedOrder, EMPTY_CART, type Cart} from '../../models/cart';
-import {changesApplied} from '../records/actions';
+import {detachClosedOrder, EMPTY_CART, rebaseCart, type Cart} from '../../models/cart';
+import {changesApplied, recordsRemoved} from '../records/actions';
 
 export const cartSlice = createSlice({
   name: 'cart',
@@ -11,12 +11,20 @@ export const cartSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(changesApplied, (state, {payload: {orders}}) => {
-      const order = orders?.find(({id}) => id === state.current.savedOrder?.id);
-      if (order && order.status !== 'open') {
-        state.current = detachClosedOrder(state.current, order);
-      }
-    }),
+    builder
+      .addCase(changesApplied, (state, {payload: {orders}}) => {
+        const order = orders?.find(({id}) => id === state.current.savedOrder?.id);
+        if (order) {
+          const updateCart = order.status === 'open' ? rebaseCart : detachClosedOrder;
+          state.current = updateCart(state.current, order);
+        }
+      })
+      // The server has no such order, so its lines must be saved whole, as a new one.
+      .addCase(recordsRemoved, ({current: cart}, {payload: ids}) => {
+        if (cart.savedOrder && ids.includes(cart.savedOrder.id)) {
+          delete cart.savedOrder;
+        }
+      }),
 });
 
 export const {cartReplaced} = cartSlice.actions;

@@ -3,8 +3,8 @@ import {
   addLine,
   assertCartLimits,
   EMPTY_CART,
+  hasUnsavedChanges,
   removeLine,
-  replaceLine,
   setLineQuantity,
   type Cart,
 } from '../../models/cart';
@@ -21,8 +21,12 @@ import {selectCart} from './selectors';
 /** Cart edits are commits too, so a tap during a checkout lands in the next cart. */
 function editCart(edit: (cart: Cart, context: UserActionContext) => Cart): AppThunk {
   return createUserAction('canSell', context => {
-    const cart = edit(selectCart(context.state), context);
-    assertCartLimits(cart);
+    const previousCart = selectCart(context.state);
+    const cart = edit(previousCart, context);
+    // Another phone's additions can put an order past a limit, and removing lines is the remedy.
+    if (cart.lines.length >= previousCart.lines.length) {
+      assertCartLimits(cart);
+    }
     context.dispatch(cartReplaced({...cart, saleId: cart.saleId ?? context.createId()}));
   });
 }
@@ -51,9 +55,12 @@ export function addCustomAmountToCart(name: string, amount: number): AppThunk {
   return editCart((cart, {createId}) => addLine(cart, createCustomLine(createId(), name, amount)));
 }
 
-export function setCartLineQuantity(lineId: string, quantityThousandths: number): AppThunk {
+export function updateCartLine(
+  lineId: string,
+  {quantityThousandths, note}: Pick<Line, 'quantityThousandths' | 'note'>,
+): AppThunk {
   return editLine(lineId, (cart, line, newLineId) =>
-    setLineQuantity(cart, line, quantityThousandths, newLineId),
+    setLineQuantity(cart, {...line, note: toOptionalNote(note)}, quantityThousandths, newLineId),
   );
 }
 
@@ -65,10 +72,6 @@ export function stepCartLineQuantity(lineId: string, deltaThousandths: number): 
       ? setLineQuantity(cart, line, quantity, newLineId)
       : removeLine(cart, lineId);
   });
-}
-
-export function setCartLineNote(lineId: string, note: string): AppThunk {
-  return editLine(lineId, (cart, line) => replaceLine(cart, {...line, note: toOptionalNote(note)}));
 }
 
 export function removeCartLine(lineId: string): AppThunk {
@@ -98,4 +101,9 @@ export function dismissCartNotice(): AppThunk {
 /** Empties the cart. An open order that it was editing stays as it was saved. */
 export function clearCart(): AppThunk {
   return editCart(() => EMPTY_CART);
+}
+
+/** Empties a cart that holds an unedited open order, so that the next tap starts a new order. */
+export function releaseUneditedOrder(): AppThunk {
+  return editCart(cart => (cart.savedOrder && !hasUnsavedChanges(cart) ? EMPTY_CART : cart));
 }

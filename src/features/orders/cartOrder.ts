@@ -1,5 +1,5 @@
 import {ActionError} from '../../models/actionError';
-import {listAddedLines} from '../../models/cart';
+import {assertCartLimits, listAddedLines} from '../../models/cart';
 import type {Order} from '../../models/types';
 import {selectCart} from '../cart/selectors';
 import type {UserActionContext} from '../records/userAction';
@@ -24,6 +24,7 @@ export function createCartOrder({
   if (lines.length === 0) {
     throw new ActionError('cartEmpty', 'the cart has no lines');
   }
+  assertCartLimits(cart);
   const previous = savedOrder && (state.orders.byId[savedOrder.id] ?? savedOrder);
   const startsPreparation = selectStore(state).tracksPreparation && listAddedLines(cart).length > 0;
   const header = previous ?? {

@@ -10,6 +10,8 @@ export const selectWaitingOrders = createSelector([selectOrdersById], ordersById
   Object.values(ordersById).sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
 );
 
+export const selectWaitingOrderCount = (state: RootState) => selectWaitingOrders(state).length;
+
 /** Returns one more than the highest number that the phone knows for `businessDate`. */
 export function selectNextOrderNumber(
   state: RootState,

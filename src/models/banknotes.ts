@@ -1,0 +1,49 @@
+import type {MoneyFormat} from './money';
+
+const SUGGESTION_COUNT = 3;
+
+/** A note is too small to be suggested when the total takes more than this many of it. */
+const MAX_NOTE_COUNT = 20;
+
+/** The denominations that customers round up to, in major units and ascending order. */
+const BANKNOTES_BY_CURRENCY: Record<string, number[]> = {
+  AUD: [5, 10, 20, 50, 100],
+  EUR: [5, 10, 20, 50, 100],
+  GBP: [5, 10, 20, 50],
+  IDR: [5000, 10_000, 20_000, 50_000, 100_000],
+  INR: [10, 20, 50, 100, 200, 500],
+  JPY: [500, 1000, 5000, 10_000],
+  MYR: [1, 5, 10, 20, 50, 100],
+  PHP: [20, 50, 100, 200, 500, 1000],
+  SGD: [2, 5, 10, 50, 100],
+  THB: [20, 50, 100, 500, 1000],
+  USD: [1, 5, 10, 20, 50, 100],
+  VND: [10_000, 20_000, 50_000, 100_000, 200_000, 500_000],
+};
+
+const DEFAULT_BANKNOTES = [1, 10, 100, 1000, 10_000, 100_000].flatMap(power => [
+  power,
+  2 * power,
+  5 * power,
+]);
+
+/** Returns up to three amounts above `total` that a customer is likely to hand over, in minor units. */
+export function suggestCashAmounts(
+  total: number,
+  {currency, currencyExponent}: MoneyFormat,
+): number[] {
+  const roundedAmounts = (BANKNOTES_BY_CURRENCY[currency] ?? DEFAULT_BANKNOTES)
+    .map(banknote => banknote * 10 ** currencyExponent)
+    .filter(
+      (banknote, index, banknotes) =>
+        banknote * MAX_NOTE_COUNT >= total || index === banknotes.length - 1,
+    )
+    .map(banknote => Math.ceil(total / banknote) * banknote);
+  // Three notes of 20 are unlikely for a total that one note of 50 covers.
+  return roundedAmounts
+    .filter(
+      (amount, index) =>
+        amount > total && roundedAmounts.slice(index + 1).every(other => other > amount),
+    )
+    .slice(0, SUGGESTION_COUNT);
+}
