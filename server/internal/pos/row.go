@@ -1,13 +1,16 @@
 package pos
 
 import (
+	"bytes"
 	"encoding/json"
-	"fmt"
 	"reflect"
 	"runtime"
 	"slices"
 	"sync"
 
+	jsonv2 "github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
+	jsonv1 "github.com/go-json-experiment/json/v1"
 	"github.com/google/uuid"
 
 	"awning/server/api"
@@ -15,6 +18,15 @@ import (
 
 // minRowsPerWorker keeps small pushes, which are most pushes, on one goroutine.
 const minRowsPerWorker = 32
+
+// decodeOptions configures version 2 of the standard JSON package, which reads a push about three
+// times as fast as version 1. Invalid text, such as half of an emoji, becomes U+FFFD and does not
+// cost a sale.
+var decodeOptions = jsonv2.JoinOptions(
+	jsontext.AllowInvalidUTF8(true),
+	jsontext.AllowDuplicateNames(true),
+	jsonv1.UnmarshalArrayFromAnyLength(true),
+)
 
 // Row is a decoded Outbox row. If Err is set the row is invalid, and only RecordID may be read.
 type Row struct {
@@ -30,7 +42,7 @@ func SplitPushRequest(body []byte) (syncEpoch string, documents []json.RawMessag
 		// nothing for them.
 		Rows *[MaxPushRowCount + 1]json.RawMessage `json:"rows"`
 	}
-	if err := json.Unmarshal(body, &request); err != nil {
+	if err := jsonv2.Unmarshal(body, &request, decodeOptions); err != nil {
 		return "", nil, Errorf(api.ErrorCodeInvalidRequest, "body must be a PushRequest: %.200s", err)
 	}
 	if request.SyncEpoch == nil || request.Rows == nil {
@@ -51,8 +63,9 @@ func DecodeRows(documents []json.RawMessage) []Row {
 	var workers sync.WaitGroup
 	for start := 0; start < len(documents); start += chunkSize {
 		workers.Go(func() {
+			var decoder jsontext.Decoder
 			for index := start; index < min(start+chunkSize, len(documents)); index++ {
-				rows[index] = decodeRow(documents[index])
+				rows[index] = decodeRow(documents[index], &decoder)
 			}
 		})
 	}
@@ -60,24 +73,30 @@ func DecodeRows(documents []json.RawMessage) []Row {
 	return rows
 }
 
-func decodeRow(document json.RawMessage) Row {
-	var properties map[string]any
-	if err := json.Unmarshal(document, &properties); err != nil {
-		return Row{Err: fmt.Errorf("row must be an object: %w", err)}
-	}
+func decodeRow(document json.RawMessage, decoder *jsontext.Decoder) Row {
 	var row Row
-	if row.Err = checkRequired(properties, reflect.TypeFor[api.PushRow]()); row.Err == nil {
-		row.Err = json.Unmarshal(document, &row.PushRow)
+	decoder.Reset(bytes.NewBuffer(document), decodeOptions)
+	if row.Err = checkRequired(decoder, reflect.TypeFor[api.PushRow]()); row.Err == nil {
+		row.Err = jsonv2.Unmarshal(document, &row.PushRow, decodeOptions)
 	}
 	if row.Err == nil {
 		row.Err = validateRow(&row.PushRow)
 	}
 	if row.Err != nil {
-		// Later rows depend on this one only if it has a readable recordId.
-		recordID, _ := properties["recordId"].(string)
-		row.RecordID, _ = uuid.Parse(recordID)
+		row.RecordID = readRecordID(document)
 	}
 	return row
+}
+
+// readRecordID returns the nil UUID if an invalid row has no readable recordId.
+func readRecordID(document json.RawMessage) uuid.UUID {
+	var row struct {
+		RecordID uuid.UUID `json:"recordId"`
+	}
+	if jsonv2.Unmarshal(document, &row, decodeOptions) != nil {
+		return uuid.Nil
+	}
+	return row.RecordID
 }
 
 func validateRow(row *api.PushRow) error {
