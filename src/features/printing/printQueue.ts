@@ -1,4 +1,5 @@
 import type {Clock, PrinterPort, Unsubscribe} from '../../services/types';
+import {createTaskQueue} from '../../storage/taskQueue';
 import {withTimeout} from './withTimeout';
 
 // A cheap printer has a small buffer and drops what overflows it. This pace, 512 bytes a second,
@@ -22,7 +23,7 @@ export interface PrintQueue {
 
 export function createPrintQueue(printer: PrinterPort, clock: Clock): PrintQueue {
   const cancelIdleDisconnects = new Map<string, Unsubscribe>();
-  let lastJob: Promise<unknown> = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   /** Returns false if `operation` rejects, or has not settled after `timeoutMs`. */
   function tryWithTimeout(operation: Promise<void>, timeoutMs: number): Promise<boolean> {
@@ -61,11 +62,5 @@ export function createPrintQueue(printer: PrinterPort, clock: Clock): PrintQueue
     return 'sent';
   }
 
-  return {
-    send(address, bytes) {
-      const job = lastJob.then(() => runJob(address, bytes));
-      lastJob = job;
-      return job;
-    },
-  };
+  return {send: (address, bytes) => enqueue(() => runJob(address, bytes))};
 }

@@ -1,1 +1,82 @@
-export const printing = {};
+import {common} from './common';
+
+export const printing = {
+  receipt: {
+    ...common.methods,
+    order: common.orderNumber,
+    cashier: 'Cashier {{name}}',
+    copy: 'COPY',
+    voided: 'VOIDED',
+    kitchen: 'KITCHEN',
+    subtotal: 'Subtotal',
+    discount: 'Discount',
+    total: 'Total',
+    change: 'Change',
+    owedBy: 'Owed by {{name}}',
+    dueOn: 'Due {{date}}',
+    testPage: 'Test print',
+    testWidth: 'Paper width',
+    testAdvice: 'Each dashed line should fill one row. If it does not, choose the other width.',
+  },
+  sent: 'Sent to printer',
+  pdfFailed: 'The PDF could not be made. Please try again.',
+  status: {
+    printing: 'Printing on {{name}}…',
+    ready: 'Prints on {{name}}',
+    failed: 'Did not print on {{name}}',
+    noPrinter: 'No printer chosen. Print opens a PDF.',
+    openSettings: 'Printer settings',
+  },
+  failure: {
+    title: '{{name}} did not print',
+    unreachable: 'Check that the printer is on and nearby.',
+    interrupted: 'The printer stopped partway. Check its paper.',
+    bluetoothOff: 'Turn on Bluetooth on this phone.',
+    denied: 'Awning is not allowed to use Bluetooth.',
+    unsupported: 'This phone cannot use Bluetooth printers.',
+    printAgain: 'Print again',
+    sharePdf: 'Share as PDF',
+  },
+  settings: {
+    title: 'Printer',
+    subtitle: 'For this phone only',
+    pairedDevices: 'Paired devices',
+    noPrinter: 'No printer',
+    noPrinterHint: 'Print opens the receipt as a PDF',
+    notPaired: 'No longer paired with this phone',
+    pairAnother: 'Pair a printer',
+    pairAnotherHint: 'Opens Bluetooth settings',
+    paperWidth: 'Paper width',
+    narrowPaper: 'Most pocket printers',
+    widePaper: 'Counter printers',
+    printAutomatically: 'Print automatically',
+    printAutomaticallyHint: 'After every payment',
+    testPrint: 'Test print',
+    saveFailed: 'The setting could not be saved. Please try again.',
+    listFailed: 'The paired devices could not be listed.',
+    openFailed: "The phone's settings could not be opened.",
+    empty: {
+      title: 'No printer is paired',
+      message:
+        "Turn the printer on and pair it in the phone's Bluetooth settings. Its PIN is often 0000 or 1234.",
+      action: 'Open Bluetooth settings',
+    },
+    bluetoothOff: {
+      title: 'Bluetooth is off',
+      message: 'Turn it on to see your printers.',
+      action: 'Open Bluetooth settings',
+    },
+    denied: {
+      title: 'Allow Bluetooth',
+      message:
+        'Awning needs the Nearby devices permission to reach your printer. Until then, Print opens a PDF.',
+      action: 'Open permissions',
+    },
+    unsupported: {
+      title: 'Print from the PDF',
+      message:
+        'This phone cannot use Bluetooth receipt printers. Print opens the receipt as a PDF, which you can print or send.',
+      action: 'Try a test page',
+    },
+  },
+};

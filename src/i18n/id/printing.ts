@@ -1,3 +1,83 @@
 import type {printing as english} from '../en/printing';
+import {common} from './common';
 
-export const printing: typeof english = {};
+export const printing: typeof english = {
+  receipt: {
+    ...common.methods,
+    order: common.orderNumber,
+    cashier: 'Kasir {{name}}',
+    copy: 'SALINAN',
+    voided: 'DIBATALKAN',
+    kitchen: 'DAPUR',
+    subtotal: 'Subtotal',
+    discount: 'Diskon',
+    total: 'Total',
+    change: 'Kembalian',
+    owedBy: 'Atas nama {{name}}',
+    dueOn: 'Jatuh tempo {{date}}',
+    testPage: 'Tes cetak',
+    testWidth: 'Lebar kertas',
+    testAdvice: 'Tiap garis putus-putus harus pas satu baris. Jika tidak, pilih lebar yang lain.',
+  },
+  sent: 'Terkirim ke printer',
+  pdfFailed: 'PDF tidak bisa dibuat. Silakan coba lagi.',
+  status: {
+    printing: 'Mencetak di {{name}}…',
+    ready: 'Dicetak di {{name}}',
+    failed: 'Gagal mencetak di {{name}}',
+    noPrinter: 'Belum ada printer. Cetak membuka PDF.',
+    openSettings: 'Pengaturan printer',
+  },
+  failure: {
+    title: '{{name}} tidak tercetak',
+    unreachable: 'Pastikan printer menyala dan ada di dekat Anda.',
+    interrupted: 'Printer berhenti di tengah jalan. Periksa kertasnya.',
+    bluetoothOff: 'Nyalakan Bluetooth di ponsel ini.',
+    denied: 'Awning belum diizinkan memakai Bluetooth.',
+    unsupported: 'Ponsel ini tidak bisa memakai printer Bluetooth.',
+    printAgain: 'Cetak lagi',
+    sharePdf: 'Bagikan PDF',
+  },
+  settings: {
+    title: 'Printer',
+    subtitle: 'Hanya untuk ponsel ini',
+    pairedDevices: 'Perangkat tersambung',
+    noPrinter: 'Tanpa printer',
+    noPrinterHint: 'Cetak membuka struk sebagai PDF',
+    notPaired: 'Tidak lagi tersambung ke ponsel ini',
+    pairAnother: 'Sambungkan printer',
+    pairAnotherHint: 'Membuka pengaturan Bluetooth',
+    paperWidth: 'Lebar kertas',
+    narrowPaper: 'Printer saku',
+    widePaper: 'Printer meja',
+    printAutomatically: 'Cetak otomatis',
+    printAutomaticallyHint: 'Setelah tiap pembayaran',
+    testPrint: 'Tes cetak',
+    saveFailed: 'Pengaturan tidak bisa disimpan. Silakan coba lagi.',
+    listFailed: 'Daftar perangkat tidak bisa dimuat.',
+    openFailed: 'Pengaturan ponsel tidak bisa dibuka.',
+    empty: {
+      title: 'Belum ada printer',
+      message:
+        'Nyalakan printer, lalu sambungkan di pengaturan Bluetooth ponsel. PIN-nya biasanya 0000 atau 1234.',
+      action: 'Buka pengaturan Bluetooth',
+    },
+    bluetoothOff: {
+      title: 'Bluetooth mati',
+      message: 'Nyalakan untuk melihat printer Anda.',
+      action: 'Buka pengaturan Bluetooth',
+    },
+    denied: {
+      title: 'Izinkan Bluetooth',
+      message:
+        'Awning perlu izin Perangkat di sekitar untuk menjangkau printer. Sementara itu, Cetak membuka PDF.',
+      action: 'Buka izin aplikasi',
+    },
+    unsupported: {
+      title: 'Cetak dari PDF',
+      message:
+        'Ponsel ini tidak bisa memakai printer struk Bluetooth. Cetak membuka struk sebagai PDF, yang bisa Anda cetak atau kirim.',
+      action: 'Coba halaman tes',
+    },
+  },
+};

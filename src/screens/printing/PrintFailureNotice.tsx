@@ -1,0 +1,73 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {AppText, Button, Card, Column, IconButton, IconSquare, Row} from '../../components';
+import {usePrinting, usePrintService, usePrintState} from '../../hooks/usePrinting';
+import {SCREEN_MARGIN, SHADOWS} from '../../theme';
+
+/** Floats over any screen. It is not a sheet, which would hold up the next sale. */
+export function PrintFailureNotice() {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const {dismissFailure} = usePrintService();
+  const {failure} = usePrintState();
+  const {print, shareAsPdf} = usePrinting();
+
+  // The next account to sign in must not be offered this one's receipt.
+  useEffect(() => dismissFailure, [dismissFailure]);
+
+  if (!failure) {
+    return null;
+  }
+  const {receipt, cause} = failure;
+
+  function resolveFailure(action: typeof print) {
+    dismissFailure();
+    action(receipt);
+  }
+
+  return (
+    <View style={[styles.overlay, {top: insets.top + 6}]}>
+      <Card style={styles.card}>
+        <Row gap={10} align="flex-start">
+          <IconSquare icon="printer-alert" tone="danger" />
+          <Column accessible role="alert" aria-live="polite" flex={1} gap={1}>
+            <AppText variant="bodyStrong">
+              {t('printing.failure.title', {name: receipt.name})}
+            </AppText>
+            <AppText variant="secondary">{t(`printing.failure.${cause}`)}</AppText>
+          </Column>
+          <IconButton icon="close" label={t('common.close')} onPress={dismissFailure} />
+        </Row>
+        <Row gap={8} align="stretch">
+          <Button
+            flex={1}
+            size="small"
+            variant="tinted"
+            label={t('printing.failure.sharePdf')}
+            onPress={() => resolveFailure(shareAsPdf)}
+          />
+          <Button
+            flex={1}
+            size="small"
+            label={t('printing.failure.printAgain')}
+            onPress={() => resolveFailure(print)}
+          />
+        </Row>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: {width: '100%', maxWidth: 448, gap: 10, padding: 12, boxShadow: SHADOWS.floating},
+});
