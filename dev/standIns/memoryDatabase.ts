@@ -14,7 +14,7 @@ export type StorageInterceptor = <Result>(
 
 /** A phone's disk: it outlives any app that runs on it, and has Android's limits. */
 export class MemoryDisk {
-  readonly databases = new Map<string, Map<string, string>>();
+  databases = new Map<string, Map<string, string>>();
   interceptor: StorageInterceptor = (_, perform) => perform();
 
   getEntries(name: string): Map<string, string> {

@@ -1,9 +1,11 @@
+import {syncNow} from '../../src/features/sync/thunks';
 import type {AppDispatch, RootState} from '../../src/features/types';
 import {createAppRuntime, type AppRuntime} from '../../src/runtime/appRuntime';
 import type {OpenAccount} from '../../src/runtime/account';
 import {getAccountDatabaseName} from '../../src/storage/keys';
 import {RecordBatch} from '../../src/storage/recordBatch';
 import type {StandInServices} from '../standIns/coreServices';
+import {waitUntil} from './waitUntil';
 
 /** The app's real runtime, without screens, on one stand-in phone. */
 export class TestDevice {
@@ -32,6 +34,15 @@ export class TestDevice {
   /** Returns a batch for reading the account's stored records. */
   createBatch(): RecordBatch {
     return new RecordBatch(this.services.openDatabase(getAccountDatabaseName(this.account.id)));
+  }
+
+  /** Switches the network on, and resolves once a sync has ended, whatever its outcome. */
+  async reconnect(): Promise<void> {
+    const {dispatch} = this;
+    // A run that began while the phone was offline has to fail first.
+    await waitUntil(() => !this.state.connection.isSyncing);
+    this.services.network.setConnected(true);
+    await dispatch(syncNow()).catch(() => undefined);
   }
 
   /** Starts a new app on the same disk. */

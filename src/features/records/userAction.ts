@@ -6,6 +6,7 @@ import type {RecordBatch} from '../../storage/recordBatch';
 import {appendOutboxRows} from '../outbox/outboxRows';
 import {selectStore} from '../settings/selectors';
 import {requirePermission} from '../staff/selectors';
+import {recordsMarkedStale} from '../sync/pullSlice';
 import type {AppDispatch, AppThunk, RootState} from '../types';
 import {storeChanges} from './storeChanges';
 
@@ -47,6 +48,10 @@ export function createUserAction<Result>(
         async submit(actions, changes) {
           await storeChanges(batch, dispatch, changes);
           dispatch(appendOutboxRows(batch, actions));
+          if (changes.deletionLogs) {
+            // Another phone's deletion may win, under a date that this phone's pulls leave out.
+            dispatch(recordsMarkedStale(changes.deletionLogs.map(log => log.id)));
+          }
         },
       });
     });
