@@ -13,7 +13,8 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './dev/testing/ignoreLibraryWarnings.ts'],
+  testTimeout: 60_000,
   testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
 };

@@ -78,7 +78,7 @@ export class FakeAccounts {
       throw new FakeFailure(404, 'referral_unknown');
     }
     if (owner === claimer) {
-      throw new FakeFailure(422, 'referral_own');
+      throw new FakeFailure(409, 'referral_own');
     }
     claimer.hasClaimedReferral = true;
     for (const user of [owner, claimer]) {

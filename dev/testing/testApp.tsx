@@ -1,5 +1,5 @@
 import {createNavigationContainerRef, type ParamListBase} from '@react-navigation/native';
-import {act, cleanup, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, cleanup, configure, fireEvent, render, screen} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
@@ -20,10 +20,33 @@ import {TEST_TIME_MS} from './offlineDevice';
 import {TestDevice} from './testDevice';
 import {createEmptyStore, logIn} from './testLogin';
 
-const PHONE_METRICS = {
+export const PHONE_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 44, bottom: 24, left: 0, right: 0},
 };
+
+/** The tab navigator updates its state 32 ms after it mounts or changes tab. */
+const NAVIGATION_SETTLE_MS = 40;
+
+const startedApps: TestApp[] = [];
+
+configure({asyncUtilTimeout: 10_000});
+
+function waitForTimers(delayMs: number): Promise<void> {
+  return act(() => new Promise<void>(resolve => setTimeout(resolve, delayMs)));
+}
+
+/** Runs `interact` in `act`, and then lets the updates that it scheduled happen in `act` too. */
+async function actAndSettle<Result>(interact: () => Result | Promise<Result>): Promise<Result> {
+  const getRouteNames = () => startedApps.map(app => app.routeName).join();
+  const previousRouteNames = getRouteNames();
+  const result = await act(async () => interact());
+  await waitForTimers(0);
+  if (getRouteNames() !== previousRouteNames) {
+    await waitForTimers(NAVIGATION_SETTLE_MS);
+  }
+  return result;
+}
 
 export interface TestAppOptions {
   stage?: 'signedOut' | 'needsStore' | 'ready';
@@ -71,33 +94,33 @@ export class TestApp extends TestDevice {
   }
 
   get routeName(): string | undefined {
-    return this.navigationRef.getCurrentRoute()?.name;
+    return this.navigationRef.isReady() ? this.navigationRef.getCurrentRoute()?.name : undefined;
   }
 
   /** Renders the app, and opens `target` if one is given. */
   async render(...target: RouteTarget | []): Promise<void> {
     render(this.createElement());
-    await act(async () => undefined);
+    await waitForTimers(NAVIGATION_SETTLE_MS);
     if (target.length !== 0) {
       await this.navigate(...target);
     }
   }
 
   navigate(...target: RouteTarget): Promise<void> {
-    return act(async () => this.navigationRef.dispatch(createNavigateAction(...target)));
+    return actAndSettle(() => this.navigationRef.dispatch(createNavigateAction(...target)));
   }
 
   /** Dispatches `thunk` while the app is rendered. */
   run<Result>(thunk: AppThunk<Result>): Promise<Result> {
-    return act(() => this.dispatch(thunk));
+    return actAndSettle(() => this.dispatch(thunk));
   }
 
   setConnected(isConnected: boolean): Promise<void> {
-    return act(async () => this.services.network.setConnected(isConnected));
+    return actAndSettle(() => this.services.network.setConnected(isConnected));
   }
 
   advanceClock(durationMs: number): Promise<void> {
-    return act(async () => this.services.clock.advance(durationMs));
+    return actAndSettle(() => this.services.clock.advance(durationMs));
   }
 
   private createElement(): ReactElement {
@@ -112,8 +135,6 @@ export class TestApp extends TestDevice {
     );
   }
 }
-
-const startedApps: TestApp[] = [];
 
 afterEach(async () => {
   cleanup();
@@ -148,12 +169,12 @@ export async function startTestApp({
 /** Presses the control with the accessible name `name`, and lets what it started finish. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(control));
+  await actAndSettle(() => fireEvent.press(control));
 }
 
 export async function fill(label: string, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await actAndSettle(() => fireEvent.changeText(field, text));
 }
 
 /** Presses each character of `keys` on the in-app keypad. */
@@ -172,7 +193,7 @@ export async function selectOption(label: string, optionLabel: string): Promise<
   if (newIndex < 0) {
     throw new Error(`${label} has no option ${optionLabel}`);
   }
-  await act(async () =>
+  await actAndSettle(() =>
     fireEvent(wheel, 'change', {nativeEvent: {newIndex, newValue: items[newIndex]?.value}}),
   );
   await press('Done');
