@@ -10,7 +10,9 @@ export function App({services}: {services: Services}) {
 
   useEffect(() => {
     void runtime.start();
-    return () => void runtime.stop();
+    return () => {
+      void runtime.stop();
+    };
   }, [runtime]);
 
   return (

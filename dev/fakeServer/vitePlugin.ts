@@ -25,9 +25,8 @@ function createMiddleware(): Connect.SimpleHandleFunction {
 
 /** Serves the fake server under `/fake`. Its data lasts until the preview is restarted. */
 export function createFakeServerPlugin(): Plugin {
-  return {
-    name: 'fake-server',
-    configureServer: vite => void vite.middlewares.use('/fake', createMiddleware()),
-    configurePreviewServer: vite => void vite.middlewares.use('/fake', createMiddleware()),
-  };
+  function mountServer({middlewares}: {middlewares: Connect.Server}): void {
+    middlewares.use('/fake', createMiddleware());
+  }
+  return {name: 'fake-server', configureServer: mountServer, configurePreviewServer: mountServer};
 }

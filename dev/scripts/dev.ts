@@ -3,13 +3,11 @@ import {isIPv6} from 'node:net';
 
 import {buildDevServer, startDevServer} from './devServer';
 
-const DEFAULT_SERVER_PORT = '8080';
-
 // DEV_HOST=0.0.0.0 lets a phone on the network reach the server and Metro, and lets anyone there
 // read sign-in codes. The preview always stays on loopback.
 const {
   DEV_HOST = '127.0.0.1',
-  SERVER_PORT = DEFAULT_SERVER_PORT,
+  SERVER_PORT = '8080',
   METRO_PORT = '8081',
   PREVIEW_PORT = '5173',
 } = process.env;
@@ -36,7 +34,7 @@ async function runDevelopment(): Promise<void> {
       {
         name: 'preview',
         command: `vite --port ${PREVIEW_PORT} --strictPort --logLevel warn`,
-        env: {AWNING_PROXY_TARGET: serverUrl},
+        env: {AWNING_PROXY_TARGET: serverUrl, VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true'},
       },
       {
         name: 'metro',

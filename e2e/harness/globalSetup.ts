@@ -17,7 +17,7 @@ function createDatabaseUrl(): string {
 export default async function setUpServers() {
   const {build, preview} = await import('vite');
   const outDir = mkdtempSync(path.join(tmpdir(), 'awning-preview-'));
-  const viteConfig = {configFile: 'vite.config.mts', logLevel: 'error', build: {outDir}} as const;
+  const viteConfig = {configFile: 'vite.config.ts', logLevel: 'error', build: {outDir}} as const;
   await build(viteConfig);
 
   buildDevServer();

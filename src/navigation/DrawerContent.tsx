@@ -1,4 +1,5 @@
 import {useDrawerStatus, type DrawerContentComponentProps} from '@react-navigation/drawer';
+import {CommonActions} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -34,7 +35,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps) {
 
   function openRoute(name: RouteName) {
     navigation.closeDrawer();
-    navigation.navigate({name, params: undefined});
+    navigation.dispatch(CommonActions.navigate(name));
   }
 
   return (

@@ -40,6 +40,9 @@ export function openIndexedDatabase(name: string): KeyValueDatabase {
       ),
     removeMany: keys =>
       runTransaction('readwrite', entries => keys.forEach(key => entries.delete(key))),
-    clear: () => runTransaction('readwrite', entries => void entries.clear()),
+    clear: () =>
+      runTransaction('readwrite', entries => {
+        entries.clear();
+      }),
   };
 }
