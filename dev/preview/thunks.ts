@@ -5,6 +5,7 @@ export * from '../../src/features/catalog/categoryThunks';
 export * from '../../src/features/catalog/modifierThunks';
 export * from '../../src/features/catalog/productThunks';
 export * from '../../src/features/orders/thunks';
+export * from '../../src/features/photos/thunks';
 export * from '../../src/features/receivables/thunks';
 export * from '../../src/features/sales/completeSale';
 export * from '../../src/features/sales/voidSale';

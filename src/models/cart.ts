@@ -19,6 +19,11 @@ export interface Cart {
 
 export const EMPTY_CART: Cart = {lines: []};
 
+/** An open order stays in the cart after its last line is removed. */
+export function isCartInUse(cart: Cart): boolean {
+  return cart.lines.length > 0 || cart.savedOrder !== undefined;
+}
+
 function findSavedLine(cart: Cart, lineId: string): Line | undefined {
   return cart.savedOrder?.lines.find(line => line.id === lineId);
 }
@@ -29,8 +34,8 @@ function replaceLine(cart: Cart, newLine: Line): Cart {
 
 /** A new order's name, note and discount go with its last line, and never reach the next customer. */
 export function removeLine(cart: Cart, lineId: string): Cart {
-  const lines = cart.lines.filter(line => line.id !== lineId);
-  return lines.length > 0 || cart.savedOrder ? {...cart, lines} : EMPTY_CART;
+  const newCart = {...cart, lines: cart.lines.filter(line => line.id !== lineId)};
+  return isCartInUse(newCart) ? newCart : EMPTY_CART;
 }
 
 /** Merges into an identical line, but never into a saved one, which another phone may also edit. */
