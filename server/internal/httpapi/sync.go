@@ -5,6 +5,7 @@ import (
 	"context"
 	"time"
 
+	jsonv2 "github.com/go-json-experiment/json"
 	"github.com/gofiber/fiber/v2"
 
 	"awning/server/api"
@@ -40,7 +41,9 @@ type (
 )
 
 func (response pullResponse) VisitPullChangesResponse(c *fiber.Ctx) error {
-	return c.JSON(response)
+	// Version 2 of the JSON package copies undecoded documents several times as fast.
+	c.Type("json")
+	return jsonv2.MarshalWrite(c, response)
 }
 
 func (response lookupResponse) VisitLookUpRecordsResponse(c *fiber.Ctx) error {

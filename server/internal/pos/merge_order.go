@@ -17,7 +17,7 @@ func (w *workspace) saveOrder(save api.OrderSave) *rejection {
 		return newRejection(api.RejectionCodeLimitExceeded, "a store holds at most %d open orders", maxOpenOrderCount)
 	case isNew:
 		order = w.createOpenOrder(pushed)
-	case order.SaleID == nil && !pushed.UpdatedAt.Before(order.UpdatedAt):
+	case !w.isOrderFinal(order) && !pushed.UpdatedAt.Before(order.UpdatedAt):
 		order.Name, order.Note, order.Discount = pushed.Name, pushed.Note, pushed.Discount
 		order.UpdatedAt = w.clampTime(pushed.UpdatedAt)
 	}

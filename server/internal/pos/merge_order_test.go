@@ -158,6 +158,17 @@ func TestCancellationLogsTheDiscountedTotalOnce(t *testing.T) {
 	assert.Subset(t, store.changedKeys, []pos.Key{{Kind: pos.KindOrder, ID: order.ID}, {Kind: pos.KindDeletionLog, ID: order.ID}})
 }
 
+func TestCancellationBeatsALaterEdit(t *testing.T) {
+	table := newOpenTable(t)
+	table.apply(postest.CancelOrder(table.order, table.teaLine, table.satayLine))
+	expected := table.getOrder(table.order.ID)
+	table.order.Name = new("Renamed")
+
+	table.apply(postest.SaveLines(table.order, 900, withQuantity(table.teaLine, 5)))
+
+	assert.Equal(t, expected, table.getOrder(table.order.ID))
+}
+
 func TestCancellationKeepsTheLinesThatItDidNotCover(t *testing.T) {
 	table := newOpenTable(t)
 

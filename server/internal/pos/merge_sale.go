@@ -1,6 +1,7 @@
 package pos
 
 import (
+	"cmp"
 	"slices"
 
 	"github.com/google/uuid"
@@ -64,6 +65,7 @@ func (w *workspace) sellLine(sale *api.Sale, line *api.Line, keepsOrder bool) {
 	w.moveLineStock(sale.ID, line, api.StockMovementReasonSale, sale.EmployeeID, sale.PaidAt)
 	if keepsOrder {
 		state := GetValueOrZero(w.getLineState(line.ID))
+		state.OrderID = cmp.Or(state.OrderID, sale.OrderID)
 		state.IsClosed, state.SaleID = true, &sale.ID
 		w.putPrivate(kindLineState, line.ID, &state)
 	}
@@ -137,6 +139,10 @@ func (w *workspace) touchSale(sale *api.Sale) {
 	w.touchRecord(KindReceivable, sale.ID)
 	for index := range sale.Lines {
 		w.touchLineStock(&sale.Lines[index])
+		// The sender of a paid-twice sale may still know it by the id of the order that it named.
+		if state := w.getLineState(sale.Lines[index].ID); state != nil {
+			w.touchRecord(KindOrder, state.OrderID)
+		}
 	}
 }
 

@@ -182,6 +182,16 @@ func TestVoidOfASecondPaymentRestoresOnlyTheStockThatItMoved(t *testing.T) {
 	assert.Equal(t, api.OrderStatusCancelled, table.getOrder(second.OrderID).Status)
 }
 
+func TestVoidOfASecondPaymentCorrectsTheOrderThatItNamed(t *testing.T) {
+	table := newOpenTable(t)
+	table.pay(table.teaLine)
+	second := table.pay(table.teaLine)
+
+	table.apply(postest.VoidSale(second, 0))
+
+	assert.Contains(t, table.changedKeys, pos.Key{Kind: pos.KindOrder, ID: table.order.ID})
+}
+
 func TestPaymentAfterAVoidIsNotPaidTwice(t *testing.T) {
 	table := newOpenTable(t)
 	table.apply(postest.VoidSale(table.pay(table.teaLine), 0))

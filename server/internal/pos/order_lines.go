@@ -86,9 +86,13 @@ func (w *workspace) canAcceptLine(order *api.Order, line *api.Line) bool {
 	if order.Status == api.OrderStatusOpen {
 		return len(order.Lines) < maxLinesPerOrder && sumLineTotals(order.Lines)+line.LineTotal <= MaxAmount
 	}
-	// An order that closed only because it had no lines reopens, so that a removal and an
-	// addition give the same result in either sequence.
-	return order.SaleID == nil && !w.hasRecord(KindDeletionLog, order.ID)
+	return !w.isOrderFinal(order)
+}
+
+// isOrderFinal reports whether someone paid or cancelled the order. One that closed only because it
+// had no lines can reopen, so that a removal and an addition give the same result in either sequence.
+func (w *workspace) isOrderFinal(order *api.Order) bool {
+	return order.Status != api.OrderStatusOpen && (order.SaleID != nil || w.hasRecord(KindDeletionLog, order.ID))
 }
 
 // getOrCreateSuccessor returns the order that continues this one. A new successor is not stored

@@ -131,7 +131,6 @@ func TestNoQueryReadsTheHistoryOfALargeStore(t *testing.T) {
 	for _, statistics := range []string{"stale", "fresh"} {
 		for _, query := range queries {
 			blockCount := fixture.countBlockReads(query.read)
-			t.Log(statistics, query.name, blockCount)
 			assert.Positive(t, blockCount)
 			assert.LessOrEqual(t, blockCount, query.maxBlockCount, "%s with %s statistics", query.name, statistics)
 		}
