@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -16,9 +16,19 @@ export interface SwipeAction {
   onPress(): void;
 }
 
+interface SwipeActionsProps {
+  actions: SwipeAction[];
+  /** Closes the actions when it changes, as when a list reuses the row for another item. */
+  resetKey?: string;
+  children: ReactNode;
+}
+
 /** Reveals actions on a left swipe. They are shortcuts: each also needs a visible control. */
-export function SwipeActions({actions, children}: {actions: SwipeAction[]; children: ReactNode}) {
+export function SwipeActions({actions, resetKey, children}: SwipeActionsProps) {
   const {colors} = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => swipeableRef.current?.reset(), [resetKey]);
 
   const renderActions = (swipeable: SwipeableMethods) => (
     <Row aria-hidden gap={0} align="stretch">
@@ -42,6 +52,7 @@ export function SwipeActions({actions, children}: {actions: SwipeAction[]; child
 
   return (
     <Swipeable
+      ref={swipeableRef}
       enabled={actions.length > 0}
       overshootRight={false}
       childrenContainerStyle={{backgroundColor: colors.surface}}

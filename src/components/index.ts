@@ -31,6 +31,7 @@ export * from './Keypad';
 export * from './ListRow';
 export * from './OptionTile';
 export * from './paymentMethods';
+export * from './PhotoSourceSheet';
 export * from './productAppearance';
 export * from './ProductThumbnail';
 export * from './ProgressBar';

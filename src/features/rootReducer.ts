@@ -6,6 +6,7 @@ import {daysSlice} from './days/daysSlice';
 import {ordersReducer} from './orders/reducer';
 import {outboxSlice} from './outbox/outboxSlice';
 import {photosSlice} from './photos/photosSlice';
+import {photoUrisSlice} from './photos/photoUrisSlice';
 import {receivablesReducer} from './receivables/reducer';
 import {sessionSlice} from './session/sessionSlice';
 import {settingsSlice} from './settings/settingsSlice';
@@ -37,6 +38,7 @@ export const persistedReducers = {
 
 export const transientReducers = {
   connection: connectionSlice.reducer,
+  photoUris: photoUrisSlice.reducer,
   [api.reducerPath]: api.reducer,
 };
 

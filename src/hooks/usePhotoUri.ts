@@ -1,39 +1,42 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 
+import {useServices} from '../context/ServicesContext';
 import {loadPhotoUri} from '../features/photos/thunks';
-import {selectIsOffline} from '../features/sync/selectors';
+import type {Unsubscribe} from '../services/types';
 import {useAppDispatch, useAppSelector} from './redux';
 
 const RETRY_DELAY_MS = 30_000;
 
-/** Returns a URI for the photo once the phone holds it. A failed download is tried again. */
+/**
+ * Returns a URI for the photo once the phone holds it. A failed download is tried again after each
+ * sync, and on a timer, since the other phone's upload ends without a new revision.
+ */
 export function usePhotoUri(photoId: string | undefined): string | undefined {
   const dispatch = useAppDispatch();
-  const [photo, setPhoto] = useState<{id: string; uri?: string}>();
-  const isMissing = photoId !== undefined && photo?.id !== photoId;
-  // Reconnecting restarts the effect, and renders only the components whose photo is missing.
-  const isWaitingForNetwork = useAppSelector(state => isMissing && selectIsOffline(state));
+  const {clock} = useServices();
+  const uri = useAppSelector(state => (photoId ? state.photoUris[photoId] : undefined));
+  const missingPhotoId = uri ? undefined : photoId;
+  // A sync renders only the components whose photo is missing.
+  const lastSyncedAt = useAppSelector(state => missingPhotoId && state.pull.lastSyncedAt);
 
   useEffect(() => {
-    if (!isMissing) {
+    if (!missingPhotoId) {
       return undefined;
     }
-    let isCurrent = true;
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    const controller = new AbortController();
+    let cancelRetry: Unsubscribe | undefined;
     const loadPhoto = () =>
-      dispatch(loadPhotoUri(photoId)).then(
-        uri => isCurrent && setPhoto({id: photoId, uri}),
-        () => {
-          // Another phone's photo can arrive at the server after its product.
-          retryTimer = isCurrent ? setTimeout(loadPhoto, RETRY_DELAY_MS) : undefined;
-        },
-      );
+      dispatch(loadPhotoUri(missingPhotoId, controller.signal)).catch(() => {
+        if (!controller.signal.aborted) {
+          cancelRetry = clock.schedule(loadPhoto, RETRY_DELAY_MS);
+        }
+      });
     void loadPhoto();
     return () => {
-      isCurrent = false;
-      clearTimeout(retryTimer);
+      controller.abort();
+      cancelRetry?.();
     };
-  }, [dispatch, photoId, isMissing, isWaitingForNetwork]);
+  }, [dispatch, clock, missingPhotoId, lastSyncedAt]);
 
-  return photo?.id === photoId ? photo?.uri : undefined;
+  return uri;
 }

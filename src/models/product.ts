@@ -44,3 +44,9 @@ export function validateProduct(draft: ProductDraft): ProductDraft {
     variants: draft.variants.map(variant => ({...variant, name: requireName(variant.name)})),
   };
 }
+
+/** Returns the profit on one unit in minor units, and as a whole percentage of `price`. */
+export function calculateProfit(price: number, cost: number): {amount: number; percent: number} {
+  const amount = price - cost;
+  return {amount, percent: price === 0 ? 0 : Math.round((amount * 100) / price)};
+}

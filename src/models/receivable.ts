@@ -45,6 +45,16 @@ export function addRepayment(receivable: Receivable, repayment: Repayment): Rece
     : {...repaid, status: 'paid', closedDate: repayment.businessDate};
 }
 
+export function sortOldestFirst(receivables: Receivable[]): Receivable[] {
+  return [...receivables].sort(
+    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || a.number - b.number,
+  );
+}
+
+export function findEarliestDueDate(receivables: Receivable[]): string | undefined {
+  return receivables.flatMap(receivable => receivable.dueDate ?? []).sort()[0];
+}
+
 export interface Allocation {
   receivable: Receivable;
   amount: number;
@@ -53,12 +63,9 @@ export interface Allocation {
 /** Spreads `amount` over the debts, oldest first. Throws if it exceeds their balance. */
 export function allocateRepayment(receivables: Receivable[], amount: number): Allocation[] {
   assertInRange('exceedsBalance', amount, 1, sumBy(receivables, getBalance));
-  const oldestFirst = [...receivables].sort(
-    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
-  );
   const allocations = [];
   let remainingAmount = amount;
-  for (const receivable of oldestFirst) {
+  for (const receivable of sortOldestFirst(receivables)) {
     const allocatedAmount = Math.min(remainingAmount, getBalance(receivable));
     allocations.push({receivable, amount: allocatedAmount});
     remainingAmount -= allocatedAmount;
@@ -78,4 +85,12 @@ export function calculateRefund(sale: Sale, receivable: Receivable | undefined):
     total: sale.total - sumTransactions(sale, 'receivable') + (receivable?.paid ?? 0),
     cash: sumTransactions(sale, 'cash') + sumBy(cashRepayments, repayment => repayment.amount),
   };
+}
+
+export function sortLatestClosedFirst(receivables: Receivable[]): Receivable[] {
+  const getClosedMs = (receivable: Receivable) =>
+    Date.parse(receivable.closedDate ?? receivable.businessDate);
+  return sortOldestFirst(receivables)
+    .reverse()
+    .sort((a, b) => getClosedMs(b) - getClosedMs(a));
 }

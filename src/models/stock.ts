@@ -51,15 +51,50 @@ export function getTotalStock(product: Product, levels: StockLevels): number {
 
 export type StockStatus = 'untracked' | 'available' | 'low' | 'negative';
 
+/**
+ * Returns the id of the product's lowest level. Its own level is left out while it is empty and
+ * every variant has its own stock, because no sale draws on it.
+ */
+export function findLowestStockId(product: Product, levels: StockLevels): string | undefined {
+  const {id, variants} = product;
+  const isOwnLevelUnused =
+    !levels[id] && variants.length > 0 && variants.every(variant => variant.tracksStock);
+  const stockIds = listStockIds(product).filter(stockId => stockId !== id || !isOwnLevelUnused);
+  return stockIds.sort((a, b) => (levels[a] ?? 0) - (levels[b] ?? 0))[0];
+}
+
+/** Returns the quantity of the product's lowest level, or undefined when it tracks no stock. */
+export function getLowestStock(product: Product, levels: StockLevels): number | undefined {
+  const stockId = findLowestStockId(product, levels);
+  return stockId === undefined ? undefined : (levels[stockId] ?? 0);
+}
+
 /** Returns the status of the product's lowest level. A level at the threshold is low. */
 export function getStockStatus(product: Product, levels: StockLevels): StockStatus {
-  const quantities = listStockIds(product).map(stockId => levels[stockId] ?? 0);
-  if (quantities.length === 0) {
+  const lowestQuantity = getLowestStock(product, levels);
+  if (lowestQuantity === undefined) {
     return 'untracked';
   }
-  const lowestQuantity = Math.min(...quantities);
   if (lowestQuantity < 0) {
     return 'negative';
   }
   return lowestQuantity <= product.lowStockThousandths ? 'low' : 'available';
+}
+
+export function isLowOnStock(product: Product, levels: StockLevels): boolean {
+  return ['low', 'negative'].includes(getStockStatus(product, levels));
+}
+
+/** `count` sets the level to the entered quantity. The others change it by that quantity. */
+export type AdjustmentMode = 'add' | 'remove' | 'count';
+
+export function calculateAdjustmentDelta(
+  mode: AdjustmentMode,
+  enteredThousandths: number,
+  levelThousandths: number,
+): number {
+  if (mode === 'count') {
+    return enteredThousandths - levelThousandths;
+  }
+  return mode === 'add' ? enteredThousandths : -enteredThousandths;
 }

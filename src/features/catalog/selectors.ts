@@ -3,6 +3,12 @@ import {sortByName, toSearchKey} from '../../models/text';
 import type {Product} from '../../models/types';
 import type {RootState} from '../types';
 
+function countIds(ids: string[]): Record<string, number> {
+  const countById: Record<string, number> = {};
+  ids.forEach(id => (countById[id] = (countById[id] ?? 0) + 1));
+  return countById;
+}
+
 export const selectProductsById = (state: RootState) => state.products.byId;
 export const selectCategoriesById = (state: RootState) => state.categories.byId;
 export const selectModifierGroupsById = (state: RootState) => state.modifierGroups.byId;
@@ -17,6 +23,14 @@ export const selectCategories = createSelector([selectCategoriesById], categorie
 
 export const selectModifierGroups = createSelector([selectModifierGroupsById], groupsById =>
   sortByName(Object.values(groupsById)),
+);
+
+export const selectProductCountByCategoryId = createSelector([selectProducts], products =>
+  countIds(products.flatMap(product => product.categoryId ?? [])),
+);
+
+export const selectProductCountByModifierGroupId = createSelector([selectProducts], products =>
+  countIds(products.flatMap(product => product.modifierGroupIds)),
 );
 
 const selectSearchIndex = createSelector([selectProducts], products =>

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {getBalance, isOverdue} from '../../models/receivable';
-import {toNameKey} from '../../models/text';
+import {findEarliestDueDate, getBalance, isOverdue, sortOldestFirst} from '../../models/receivable';
+import {sortByName, toNameKey} from '../../models/text';
 import type {Receivable} from '../../models/types';
 import {sumBy} from '../../utils/collections';
 import type {RootState} from '../types';
@@ -16,10 +16,7 @@ export interface CustomerDebt {
 
 export const selectOpenReceivables = createSelector(
   [(state: RootState) => state.receivables.byId],
-  receivablesById =>
-    Object.values(receivablesById).sort(
-      (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
-    ),
+  receivablesById => sortOldestFirst(Object.values(receivablesById)),
 );
 
 /** Returns one balance for each customer, under the spelling of their oldest open debt. */
@@ -39,6 +36,29 @@ export const selectCustomerDebts = createSelector([selectOpenReceivables], recei
     debtsByKey.set(customerKey, debt);
   }
   return [...debtsByKey.values()];
+});
+
+export function selectCustomerDebt(
+  state: RootState,
+  customerName: string,
+): CustomerDebt | undefined {
+  const customerKey = toNameKey(customerName);
+  return selectCustomerDebts(state).find(debt => debt.customerKey === customerKey);
+}
+
+/** Orders customers by their earliest due date, then by name. Those without a date come last. */
+export const selectCustomerDebtsByDueDate = createSelector([selectCustomerDebts], debts => {
+  const entries = debts.map(debt => {
+    const dueDate = findEarliestDueDate(debt.receivables);
+    return {
+      debt,
+      name: debt.customerName,
+      dueMs: dueDate ? Date.parse(dueDate) : Number.MAX_SAFE_INTEGER,
+    };
+  });
+  return sortByName(entries)
+    .sort((a, b) => a.dueMs - b.dueMs)
+    .map(({debt}) => debt);
 });
 
 export const selectReceivableTotals = createSelector(

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {getStockStatus} from '../../models/stock';
+import {isLowOnStock} from '../../models/stock';
 import {selectProducts} from '../catalog/selectors';
 import type {RootState} from '../types';
 
@@ -8,6 +8,5 @@ export const selectStockLevels = (state: RootState) => state.stock.levels;
 /** Returns the products whose stock is low or negative, by name. */
 export const selectLowStockProducts = createSelector(
   [selectProducts, selectStockLevels],
-  (products, levels) =>
-    products.filter(product => ['low', 'negative'].includes(getStockStatus(product, levels))),
+  (products, levels) => products.filter(product => isLowOnStock(product, levels)),
 );

@@ -1,6 +1,6 @@
-import {assertInRange} from '../../models/actionError';
+import {ActionError, assertInRange} from '../../models/actionError';
 import {MAX_STOCK_THOUSANDTHS} from '../../models/limits';
-import {applyStockDeltas, toStockDelta} from '../../models/stock';
+import {applyStockDeltas, listStockIds, toStockDelta} from '../../models/stock';
 import type {StockMovement} from '../../models/types';
 import {createUserAction, requireRecord} from '../records/userAction';
 import type {AppThunk} from '../types';
@@ -15,7 +15,11 @@ export interface StockAdjustment extends Pick<
 
 export function adjustStock(adjustment: StockAdjustment): AppThunk {
   return createUserAction('canEditStock', ({state, stamp, createId, submit}) => {
-    requireRecord(state.products.byId, adjustment.productId);
+    const product = requireRecord(state.products.byId, adjustment.productId);
+    const stockId = adjustment.variantId ?? product.id;
+    if (!listStockIds(product).includes(stockId)) {
+      throw new ActionError('notFound', `product ${product.id} tracks no stock level ${stockId}`);
+    }
     assertInRange('invalidStock', Math.abs(adjustment.deltaThousandths), 1, MAX_STOCK_THOUSANDTHS);
     const movement = {...adjustment, id: createId(), employeeId: stamp.employeeId, at: stamp.at};
     return submit([{adjustStock: movement}], {
