@@ -43,7 +43,7 @@ function FilledCartBar({checkout, onExactCash}: {checkout: Checkout; onExactCash
   const hasNoLines = cart.lines.length === 0;
 
   return (
-    <Row testID="cart-bar" gap={8} align="stretch" style={[styles.floating, styles.bar]}>
+    <Row gap={8} align="stretch" style={[styles.floating, styles.bar]}>
       <Touchable
         aria-label={t('selling.cart.open', {itemCount, total})}
         onPress={() => setIsSheetOpen(true)}

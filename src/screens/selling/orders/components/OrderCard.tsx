@@ -29,7 +29,7 @@ export function OrderCard({order, actions}: {order: Order; actions: OrderActions
   const status = t(isUnpaid ? 'selling.orders.unpaid' : 'selling.orders.paid');
 
   return (
-    <Card testID={`order-${number}`} style={styles.card}>
+    <Card style={styles.card}>
       <Row gap={10}>
         <View style={styles.number}>
           <AppText variant="section" color="primaryText">
