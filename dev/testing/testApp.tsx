@@ -1,6 +1,7 @@
 import {createNavigationContainerRef, type ParamListBase} from '@react-navigation/native';
 import {act, cleanup, configure, fireEvent, render, screen} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
+import {Dimensions} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {AppRoot} from '../../src/AppRoot';
@@ -47,6 +48,9 @@ async function actAndSettle<Result>(interact: () => Result | Promise<Result>): P
   }
   return result;
 }
+
+// Jest's default window is 750 points wide, which the app lays out as a tablet.
+Dimensions.set({window: {...PHONE_METRICS.frame, scale: 2, fontScale: 1}});
 
 export interface TestAppOptions {
   stage?: 'signedOut' | 'needsStore' | 'ready';
