@@ -8,7 +8,7 @@ import (
 	"awning/server/api"
 )
 
-const maxNumeralBytes = 60
+const maxNumeralBytes = 40
 
 // numeral is a number as written, before its separators are interpreted: "Rp 18.000,-/kg".
 type numeral struct {

@@ -14,9 +14,9 @@ const (
 	// MaxSourceBytes is the size of the largest file or pasted text that Read accepts.
 	MaxSourceBytes = 5_000_000
 
-	maxRowCount    = 20_000
+	maxRowCount    = 10_000
 	maxColumnCount = 256
-	maxCellCount   = 400_000
+	maxCellCount   = 250_000
 )
 
 var (
