@@ -70,20 +70,23 @@ test('changes one price and adds nothing when the same file comes again', async 
 test('reports progress before each batch', async () => {
   const savedCounts = [];
 
-  await importProducts(createDishes(120), ({savedCount}) => void savedCounts.push(savedCount));
+  await importProducts(createDishes(120), ({savedCount}) => savedCounts.push(savedCount));
 
   expect(savedCounts).toEqual([0, 50, 100]);
 });
 
 test('saves the rest, without duplicates, after a failed write', async () => {
-  const failSecondBatch = ({savedCount}) => {
+  const {disk} = device.services;
+  const fillDiskAfterFirstBatch = ({savedCount}) => {
     if (savedCount > 0) {
-      device.services.disk.failNext('setMany');
+      disk.interceptor = (operation, perform) =>
+        operation === 'setMany' ? Promise.reject(new Error('disk is full')) : perform();
     }
   };
-  await expect(importProducts(createDishes(120), failSecondBatch)).rejects.toMatchObject({
+  await expect(importProducts(createDishes(120), fillDiskAfterFirstBatch)).rejects.toMatchObject({
     code: 'storageFailed',
   });
+  disk.interceptor = (_, perform) => perform();
 
   const summary = await importProducts(createDishes(120));
 
