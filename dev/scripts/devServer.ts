@@ -36,6 +36,7 @@ export async function startDevServer(
 
   return {
     url,
+    processId: child.pid ?? 0,
     async stop() {
       child.kill('SIGTERM');
       await exit;

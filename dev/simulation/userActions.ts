@@ -1,13 +1,21 @@
 import {selectCart, selectCartTotals} from '../../src/features/cart/selectors';
-import {addProductToCart, clearCart, setCartDiscount} from '../../src/features/cart/thunks';
-import {stepCartLineQuantity} from '../../src/features/cart/thunks';
+import {
+  addProductToCart,
+  clearCart,
+  setCartDiscount,
+  stepCartLineQuantity,
+} from '../../src/features/cart/thunks';
 import {recordCashEntry} from '../../src/features/cash/thunks';
 import {deleteProduct, saveProducts} from '../../src/features/catalog/productThunks';
 import {selectProducts} from '../../src/features/catalog/selectors';
 import {selectStoredDates} from '../../src/features/days/selectors';
 import {selectWaitingOrders} from '../../src/features/orders/selectors';
-import {cancelOrder, markOrderReady} from '../../src/features/orders/thunks';
-import {openOrderInCart, saveCartAsOrder} from '../../src/features/orders/thunks';
+import {
+  cancelOrder,
+  markOrderReady,
+  openOrderInCart,
+  saveCartAsOrder,
+} from '../../src/features/orders/thunks';
 import {selectOpenReceivables} from '../../src/features/receivables/selectors';
 import {recordRepayment} from '../../src/features/receivables/thunks';
 import {completeSale} from '../../src/features/sales/completeSale';

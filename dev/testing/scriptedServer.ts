@@ -27,8 +27,8 @@ export class ScriptedServer {
   private device?: TestDevice;
 
   /** Returns a signed-in device that is offline until its network is switched on. */
-  async startDevice(): Promise<TestDevice> {
-    const services = createStandInServices({
+  async startDevice(createServices = createStandInServices): Promise<TestDevice> {
+    const services = createServices({
       timeMs: TEST_TIME_MS,
       transport: {...UNREACHABLE_TRANSPORT, httpAdapter: config => this.handleRequest(config)},
     });

@@ -71,6 +71,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     url,
     transport: createTransport(url),
     restart,
+    getProcessId: () => serverProcess.processId,
     query: <Row>(sql: string, values?: unknown[]) => runQuery<Row>(databaseUrl, sql, values),
 
     /** Returns the code in the latest mail to `email`. */
