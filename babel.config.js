@@ -19,6 +19,8 @@ module.exports = api => {
       // The worklets plugin must be last.
       'react-native-worklets/plugin',
     ],
+    // Metro and Vite handle `import()` themselves, while Jest runs CommonJS.
+    env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
     overrides: [
       {
         test: fileName => fileName === ENTRY_PATH,

@@ -15,13 +15,18 @@ export interface DayTotals extends Pick<
 > {
   /** Includes voided sales, whose refund is a cash entry on the day of the void. */
   cashTaken: number;
+  /** Sales that are flagged as paid twice and not voided. */
+  paidTwiceCount: number;
   byMethod: GroupTotalsByKey;
   byEmployee: GroupTotalsByKey;
   byHour: GroupTotalsByKey;
 }
 
-export interface DaySummary extends DayTotals {
+export interface DatedTotals extends DayTotals {
   date: string;
+}
+
+export interface DaySummary extends DatedTotals {
   byProduct: ProductTotalsByKey;
 }
 
@@ -39,6 +44,7 @@ export function createDayTotals(): DayTotals {
     voidCount: 0,
     voidTotal: 0,
     cashTaken: 0,
+    paidTwiceCount: 0,
     byMethod: {},
     byEmployee: {},
     byHour: {},
@@ -64,6 +70,7 @@ export function addSaleToDayTotals(totals: DayTotals, sale: Sale, sign: Sign): v
   }
   totals.revenue += sign * sale.total;
   totals.saleCount += sign;
+  totals.paidTwiceCount += sale.isPaidTwice ? sign : 0;
   totals.discountTotal += sign * (sale.subtotal - sale.total);
   const hour = toWallClock(sale.paidAt, sale.utcOffsetMinutes).getUTCHours();
   addToGroup(totals.byHour, String(hour).padStart(2, '0'), sale.total, sign);

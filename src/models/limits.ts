@@ -17,3 +17,4 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_PHOTO_BYTE_COUNT = 500_000;
 export const MAX_FREE_EMPLOYEE_COUNT = 3;
+export const MAX_FREE_EXPORT_DAY_COUNT = 31;

@@ -1,7 +1,7 @@
 import {sumBy} from '../utils/collections';
 import {ActionError, assertInRange} from './actionError';
 import {MAX_AMOUNT, MAX_TRANSACTIONS_PER_SALE} from './limits';
-import {requireName} from './text';
+import {compareText, requireName} from './text';
 import type {PaymentMethod, Sale, Transaction} from './types';
 
 export interface LocalSale extends Sale {
@@ -52,7 +52,21 @@ export function toSaleEntry(sale: LocalSale): SaleEntry {
   };
 }
 
-export function sumTransactions(sale: Pick<Sale, 'transactions'>, method: PaymentMethod): number {
+type SaleSortKey = Pick<Sale, 'id' | 'businessDate' | 'paidAt'>;
+
+/** The server's order: business date, then time, then id. */
+export function compareSalesOldestFirst(a: SaleSortKey, b: SaleSortKey): number {
+  return (
+    compareText(a.businessDate, b.businessDate) ||
+    Date.parse(a.paidAt) - Date.parse(b.paidAt) ||
+    compareText(a.id, b.id)
+  );
+}
+
+export function sumTransactions(
+  sale: Pick<SaleEntry, 'transactions'>,
+  method: PaymentMethod,
+): number {
   return sumBy(sale.transactions, transaction =>
     transaction.method === method ? transaction.amount : 0,
   );

@@ -56,10 +56,15 @@ export function toSearchKey(text: string): string {
     .replaceAll('đ', 'd');
 }
 
+/** Compares by code unit, which is the order of dates and ids. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
 /** Sorts without regard to case or accents. On Android, `Intl.Collator` calls Java per comparison. */
 export function sortByName<Item extends {name: string}>(items: readonly Item[]): Item[] {
   return items
     .map(item => ({item, key: toSearchKey(item.name)}))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .sort((a, b) => compareText(a.key, b.key))
     .map(({item}) => item);
 }

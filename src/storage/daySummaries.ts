@@ -4,7 +4,13 @@ import {
   createDayTotals,
   getProductKey,
 } from '../models/daySummary';
-import type {DaySummary, DayTotals, ProductTotalsByKey, Sign} from '../models/daySummary';
+import type {
+  DatedTotals,
+  DaySummary,
+  DayTotals,
+  ProductTotalsByKey,
+  Sign,
+} from '../models/daySummary';
 import type {Sale} from '../models/types';
 import {createRange} from '../utils/collections';
 import {storageKeys} from './keys';
@@ -53,9 +59,9 @@ export async function updateDaySummaries(
 }
 
 /** Returns the totals of each date, in order, without the totals by product. */
-export async function readDayTotals(batch: RecordBatch, dates: string[]): Promise<DayTotals[]> {
+export async function readDayTotals(batch: RecordBatch, dates: string[]): Promise<DatedTotals[]> {
   const totals = await batch.read<DayTotals>(dates.map(storageKeys.dayTotals));
-  return totals.map(dayTotals => dayTotals ?? createDayTotals());
+  return dates.map((date, index) => ({date, ...(totals[index] ?? createDayTotals())}));
 }
 
 export async function readDaySummaries(batch: RecordBatch, dates: string[]): Promise<DaySummary[]> {

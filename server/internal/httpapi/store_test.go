@@ -46,6 +46,7 @@ func TestStoreSeesNothingOfAnotherStore(t *testing.T) {
 	assert.Empty(t, listMovements(stranger, tea))
 	assert.Empty(t, apitest.Decode[api.ReceivablePage](stranger.Get("/receivables?to=2999-01-01")).Receivables)
 	assert.Empty(t, apitest.Decode[api.DeletionLogPage](stranger.Get("/deletion-logs?to=2999-01-01")).DeletionLogs)
+	assert.Empty(t, readExportedRows(t, requestExport(stranger, sale.BusinessDate, sale.BusinessDate)))
 	lookup := stranger.Post("/sync/lookup", api.LookupRequest{Ids: []api.ID{sale.ID, tea.ID}})
 	assert.Equal(t, api.Changes{Store: expected.Store}, apitest.Decode[api.Changes](lookup))
 }

@@ -9,13 +9,16 @@ import type {SaleDetails} from './voidSale';
 export function loadSaleDetails(saleId: string): AppThunk<SaleDetails | null> {
   return async (_, getState, {database, http}) => {
     const batch = new RecordBatch(database);
-    const [sale] = await sales.find(batch, [saleId]);
-    if (sale) {
-      const [closedReceivable] = await closedReceivables.find(batch, [saleId]);
-      return {sale, receivable: getState().receivables.byId[saleId] ?? closedReceivable};
+    const [storedSale] = await sales.find(batch, [saleId]);
+    const [closedReceivable] = await closedReceivables.find(batch, [saleId]);
+    // The phone's copy of a debt can have repayments that the server has not received.
+    const receivable = getState().receivables.byId[saleId] ?? closedReceivable;
+    if (storedSale) {
+      return {sale: storedSale, receivable};
     }
     const {data} = await http.post<Changes>('/sync/lookup', {ids: [saleId]});
-    return data.sales?.[0] ? {sale: data.sales[0], receivable: data.receivables?.[0]} : null;
+    const sale = data.sales?.[0];
+    return sale ? {sale, receivable: receivable ?? data.receivables?.[0]} : null;
   };
 }
 

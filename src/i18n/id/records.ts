@@ -1,3 +1,161 @@
 import type {records as english} from '../en/records';
 
-export const records: typeof english = {};
+export const records: typeof english = {
+  unknownEmployee: 'Mantan karyawan',
+  startSelling: 'Mulai jualan',
+  home: {
+    revenue: 'Omzet hari ini',
+    saleCount: 'Transaksi',
+    averageTicket: 'Rata-rata nota',
+    trend: 'dibanding kemarin jam ini',
+    dayCount: '{{dayCount}} hari',
+    showDays: 'Tampilkan {{dayCount}} hari',
+    chart: 'Omzet {{dayCount}} hari terakhir',
+    owed: 'Piutang {{amount}}',
+    noReceivables: 'Tidak ada yang belum lunas',
+    customerCount_one: '{{count}} pelanggan',
+    customerCount_other: '{{count}} pelanggan',
+    overdueCount_one: '{{count}} lewat tempo',
+    overdueCount_other: '{{count}} lewat tempo',
+    topProducts: 'Terlaris hari ini',
+    noTopProducts: 'Produk terlaris muncul di sini setelah penjualan pertama hari ini.',
+    sold: '{{quantity}} terjual',
+    lowStock_one: '{{count}} produk hampir habis',
+    lowStock_other: '{{count}} produk hampir habis',
+    left: 'Sisa {{quantity}}',
+    empty: {
+      title: 'Warung Anda sudah siap',
+      message: 'Tambahkan jualan Anda, lalu penjualan hari ini akan muncul di sini.',
+      askOwner: 'Setelah pemilik menambah produk, penjualan hari ini akan muncul di sini.',
+      addProduct: 'Tambah produk pertama',
+      importMenu: 'Impor menu',
+    },
+  },
+  transactions: {
+    title: 'Transaksi',
+    rangeTotals_one: '{{count}} nota · {{amount}}',
+    rangeTotals_other: '{{count}} nota · {{amount}}',
+    search: 'Nomor pesanan atau pelanggan',
+    closeSearch: 'Tutup pencarian',
+    noMatch:
+      'Tidak ada yang cocok dengan “{{query}}” pada tanggal ini. Periksa ejaan, atau pilih rentang lebih panjang.',
+    kinds: {
+      title: 'Tampilkan',
+      all: 'Semua metode',
+      paidTwice: 'Dibayar dua kali',
+    },
+    voided: 'Dibatalkan',
+    notSynced: 'Belum sinkron',
+    paysLater: '{{name}}, bayar nanti',
+    ofTotal: 'dari {{amount}}',
+    empty: {
+      title: 'Tidak ada penjualan',
+      message:
+        'Setiap penjualan muncul di sini begitu dibayar. Pilih tanggal lain untuk melihat yang lebih lama.',
+    },
+  },
+  paging: {
+    storedDays: 'HP ini bisa menampilkan data mulai {{date}}. Hari sebelumnya perlu internet.',
+    loadMore: 'Tampilkan sebelumnya',
+    failed: 'Hari sebelumnya gagal dimuat.',
+  },
+  paidTwice: {
+    notice_one: '{{count}} pesanan dibayar dua kali.',
+    notice_other: '{{count}} pesanan dibayar dua kali.',
+    review: 'Periksa',
+    explanation:
+      'Pesanan ini juga dibayar di HP lain. Keduanya dihitung sebagai omzet sampai salah satu dibatalkan.',
+  },
+  sale: {
+    title: 'Penjualan',
+    notFound: 'Penjualan tidak ditemukan',
+    offline: 'Penjualan ini lebih lama dari data di HP ini. Sambungkan internet untuk melihatnya.',
+    soldBy: 'Dijual oleh',
+    orderName: 'Nama pesanan',
+    note: 'Catatan',
+    subtotal: 'Subtotal',
+    discount: 'Diskon',
+    total: 'Total',
+    payment: 'Pembayaran',
+    change: 'Diterima {{received}} · kembali {{change}}',
+    debts: {
+      open: 'Sisa utang {{name}} {{amount}}',
+      paid: '{{name}} sudah lunas',
+      cancelled: 'Utang {{name}} dibatalkan',
+    },
+    reprint: 'Cetak ulang',
+    share: 'Bagikan sebagai PDF',
+  },
+  void: {
+    action: 'Batalkan',
+    title: 'Batalkan pesanan {{number}}?',
+    message:
+      'Stoknya dikembalikan dan tidak lagi dihitung sebagai omzet. Ini tidak bisa diurungkan.',
+    paidTwiceMessage:
+      'Pembayaran yang lain tetap ada. Kembalikan uang hanya jika pelanggan benar-benar membayar dua kali.',
+    refund: 'Uang kembali',
+    otherMethods: 'Transfer atau dompet digital',
+    debtCancelled: 'Sisa utang {{name}} sebesar {{amount}} dihapus.',
+    confirm: 'Ya, batalkan',
+    keep: 'Jangan',
+    done: 'Pesanan {{number}} dibatalkan',
+    giveBack: 'Kembalikan {{amount}} kepada pelanggan.',
+    voidedBy: 'Dibatalkan oleh',
+    voidedAt: 'Dibatalkan pada',
+    reasons: {
+      wrongItem: 'Salah menu',
+      customerCancelled: 'Pelanggan batal',
+      wrongPayment: 'Salah pembayaran',
+      paidTwice: 'Dibayar dua kali',
+    },
+  },
+  deletions: {
+    title: 'Riwayat penghapusan',
+    actions: {
+      transaction: 'Penjualan dibatalkan',
+      order: 'Pesanan dibatalkan',
+      product: 'Produk dihapus',
+    },
+    by: 'Oleh',
+    time: 'Waktu',
+    noReason: 'Tidak diisi',
+    product: 'Produk',
+    price: 'Harga',
+    noneStored: 'Tidak ada yang dihapus belakangan ini.',
+    empty: {
+      title: 'Belum ada yang dihapus',
+      message:
+        'Penjualan dan pesanan yang dibatalkan serta produk yang dihapus tercatat di sini, lengkap dengan siapa dan alasannya.',
+    },
+  },
+  export: {
+    action: 'Ekspor',
+    title: 'Ekspor ke spreadsheet',
+    contents:
+      'Semua pembayaran pada tanggal ini, dengan tanggal, nomor, item, total, metode, dan status.',
+    start: 'Ekspor .xlsx',
+    stages: {
+      syncing: 'Menyinkronkan penjualan…',
+      writing: 'Membuat berkas…',
+      downloading: 'Mengunduh berkas dari server…',
+    },
+    offline: 'Anda sedang offline. Sambungkan internet agar berkas memuat penjualan dari semua HP.',
+    tooManyRows:
+      'Penjualan pada tanggal ini terlalu banyak untuk satu berkas. Pilih rentang lebih pendek.',
+  },
+  pro: {
+    title: 'Dapatkan PRO gratis',
+    limits: {
+      export:
+        'Toko gratis bisa mengekspor paling banyak 31 hari sekaligus. Rentang lebih panjang perlu PRO.',
+      employees: 'Toko gratis bisa punya 3 karyawan. Lebih dari itu perlu PRO.',
+    },
+    referral: '7 hari untuk setiap referal',
+    referralHint: 'Bagikan kode Anda ke warung lain, atau klaim kode mereka. Keduanya dapat PRO.',
+    benefits: 'Keuntungan PRO',
+    benefitsHint: 'Ekspor hingga 5 tahun dan karyawan tanpa batas.',
+    askOwner: 'Minta pemilik membagikan atau mengklaim kode referal.',
+    openReferral: 'Dapatkan PRO lewat referal',
+    dismiss: 'Nanti saja',
+  },
+};

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {AppText, ListRow, PAYMENT_METHOD_ICONS, RowGroup} from '../../../components';
+import type {SaleDetails} from '../../../features/sales/voidSale';
+import {useMoney} from '../../../hooks/useMoney';
+import {getBalance} from '../../../models/receivable';
+import type {Transaction} from '../../../models/types';
+
+export function SalePayments({details: {sale, receivable}}: {details: SaleDetails}) {
+  const {t} = useTranslation();
+  const {formatMoney} = useMoney();
+
+  function describeTransaction({amount, cashReceived = amount, customerName: name}: Transaction) {
+    if (name && receivable) {
+      return t(`records.sale.debts.${receivable.status}`, {
+        name,
+        amount: formatMoney(getBalance(receivable)),
+      });
+    }
+    if (cashReceived > amount) {
+      return t('records.sale.change', {
+        received: formatMoney(cashReceived),
+        change: formatMoney(cashReceived - amount),
+      });
+    }
+    return name;
+  }
+
+  return (
+    <RowGroup label={t('records.sale.payment')}>
+      {sale.transactions.map((transaction, index) => (
+        <ListRow
+          key={index}
+          {...PAYMENT_METHOD_ICONS[transaction.method]}
+          title={t(`common.methods.${transaction.method}`)}
+          subtitle={describeTransaction(transaction)}
+          trailing={
+            <AppText variant="bodyStrong" style={styles.amount}>
+              {formatMoney(transaction.amount)}
+            </AppText>
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: {flexShrink: 0},
+});
