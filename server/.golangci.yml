@@ -26,7 +26,7 @@ linters:
           deny:
             - {pkg: gorm.io, desc: only internal/postgres may import GORM}
         domain-has-no-io:
-          files: ['**/internal/pos/**', '!$test']
+          files: ['**/internal/pos/**', '!**/postest/**', '!$test']
           deny:
             - {pkg: awning/server/internal/, desc: internal/pos imports no other internal package}
             - {pkg: database/sql, desc: internal/pos does no I/O}
@@ -44,6 +44,7 @@ linters:
             - {pkg: awning/server/dev, desc: production code must not import development code}
             - {pkg: awning/server/internal/apitest, desc: production code must not import test helpers}
             - {pkg: awning/server/internal/mail/mailtest, desc: production code must not import stand-ins}
+            - {pkg: awning/server/internal/pos/postest, desc: production code must not import test helpers}
             - {pkg: awning/server/internal/postgres/postgrestest, desc: production code must not import test helpers}
             - {pkg: github.com/alicebob/miniredis, desc: production code must not import stand-ins}
             - {pkg: github.com/emersion/go-smtp, desc: production code must not import stand-ins}
