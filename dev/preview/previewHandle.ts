@@ -5,7 +5,7 @@ import type {AppThunk} from '../../src/features/types';
 import {createNavigateAction, type RouteTarget} from '../../src/navigation/useAppNavigation';
 import {createAppRuntime} from '../../src/runtime/appRuntime';
 import {createSampleStall} from '../sampleStall/createSampleStall';
-import {createObservable} from '../standIns/observable';
+import {createObservable} from '../../src/utils/observable';
 import {createEmptyStore, fetchSignInCode, logIn} from '../testing/testLogin';
 import {createPreviewServices} from './previewServices';
 import {createPreviewSwitches} from './previewSwitches';

@@ -1,4 +1,4 @@
-import {createObservable} from '../standIns/observable';
+import {createObservable} from '../../src/utils/observable';
 
 const STORAGE_KEY = 'previewSwitches';
 

@@ -1,10 +1,5 @@
-import type {
-  Clock,
-  PairedPrinter,
-  PrinterAccess,
-  PrinterPort,
-  Unsubscribe,
-} from '../../src/services/types';
+import type {Clock, PairedPrinter, PrinterAccess, PrinterPort} from '../../src/services/types';
+import {createObservable, type Observable} from '../../src/utils/observable';
 import {formatPrintout, interpretEscPos, type Printout} from './interpretEscPos';
 
 const BUFFER_BYTE_COUNT = 256;
@@ -26,10 +21,7 @@ export interface StandInPrinterState {
   papers: Paper[];
 }
 
-export interface StandInPrinter extends PrinterPort {
-  getState(): StandInPrinterState;
-  setState(change: Partial<StandInPrinterState>): void;
-  subscribe(listener: () => void): Unsubscribe;
+export interface StandInPrinter extends PrinterPort, Observable<StandInPrinterState> {
   /** Returns the lines of each printed paper, oldest first. */
   getPrintedText(): string[][];
 }
@@ -46,19 +38,13 @@ interface Connection {
  * printer would lose bytes from its buffer or print nonsense.
  */
 export function createStandInPrinter(clock: Pick<Clock, 'getTimeMs'>): StandInPrinter {
-  const listeners = new Set<() => void>();
   let connection: Connection | undefined;
-  let state: StandInPrinterState = {
+  const {getState, setState, subscribe} = createObservable<StandInPrinterState>({
     access: 'granted',
     fault: 'none',
     pairedPrinters: [NARROW_PRINTER, WIDE_PRINTER],
     papers: [],
-  };
-
-  function setState(change: Partial<StandInPrinterState>) {
-    state = {...state, ...change};
-    listeners.forEach(listener => listener());
-  }
+  });
 
   function receiveBytes(target: Connection, bytes: Uint8Array) {
     const nowMs = clock.getTimeMs();
@@ -76,33 +62,35 @@ export function createStandInPrinter(clock: Pick<Clock, 'getTimeMs'>): StandInPr
   }
 
   return {
-    getState: () => state,
+    getState,
     setState,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    getPrintedText: () => state.papers.map(paper => formatPrintout(paper, paper.columnCount)),
+    subscribe,
+    getPrintedText: () => getState().papers.map(paper => formatPrintout(paper, paper.columnCount)),
 
-    requestAccess: async () => state.access,
+    requestAccess: async () => getState().access,
     openSettings: async () => setState({access: 'granted'}),
-    listPaired: async () => state.pairedPrinters,
+    listPaired: async () => getState().pairedPrinters,
     async connect(address) {
-      if (state.access !== 'granted' || state.fault === 'unreachable') {
+      if (getState().access !== 'granted' || getState().fault === 'unreachable') {
         throw new Error(`Connection to ${address} failed`);
       }
       if (connection?.address !== address) {
-        connection = {address, earlierPapers: state.papers, receivedBytes: [], bufferEmptyAtMs: 0};
+        connection = {
+          address,
+          earlierPapers: getState().papers,
+          receivedBytes: [],
+          bufferEmptyAtMs: 0,
+        };
       }
     },
     async write(address, bytes) {
       if (connection?.address !== address) {
         throw new Error(`Not connected to ${address}`);
       }
-      if (state.fault === 'writeHangs') {
+      if (getState().fault === 'writeHangs') {
         return new Promise(() => {});
       }
-      if (state.fault !== 'none') {
+      if (getState().fault !== 'none') {
         throw new Error(`Write to ${address} failed`);
       }
       receiveBytes(connection, bytes);

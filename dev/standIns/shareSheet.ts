@@ -1,5 +1,5 @@
 import type {SharedFile, ShareSheet} from '../../src/services/types';
-import {createObservable} from './observable';
+import {createObservable} from '../../src/utils/observable';
 
 /** A share sheet that records what it was given, oldest first. */
 export function createRecordingShareSheet() {

@@ -1,6 +1,7 @@
 import {encodeEscPos} from '../../models/receipt/escPos';
 import type {Receipt} from '../../models/receipt/types';
 import type {PrinterAccess, Services, Unsubscribe} from '../../services/types';
+import {createObservable} from '../../utils/observable';
 import {renderPdfFile} from './pdfFile';
 import {
   DEFAULT_PRINTER_SETTINGS,
@@ -43,14 +44,11 @@ export function createPrintService(
 ): PrintService {
   const database = services.openDatabase(PRINTER_DATABASE_NAME);
   const queue = createPrintQueue(services.printer, services.clock);
-  const listeners = new Set<() => void>();
   const pendingJobKeys = new Set<string>();
-  let state: PrintState = {pendingJobCount: 0, isRenderingPdf: false};
-
-  function setState(change: Partial<PrintState>) {
-    state = {...state, ...change};
-    listeners.forEach(listener => listener());
-  }
+  const {getState, setState, subscribe} = createObservable<PrintState>({
+    pendingJobCount: 0,
+    isRenderingPdf: false,
+  });
 
   // Unreadable settings must not stop a sale. With the defaults, Print opens the PDF.
   let latestSettings = readPrinterSettings(database).catch(() => DEFAULT_PRINTER_SETTINGS);
@@ -69,7 +67,7 @@ export function createPrintService(
   }
 
   async function shareAsPdf(receipt: Receipt): Promise<PrintOutcome> {
-    if (state.isRenderingPdf) {
+    if (getState().isRenderingPdf) {
       return 'ignored';
     }
     setState({isRenderingPdf: true});
@@ -84,14 +82,17 @@ export function createPrintService(
     }
   }
 
+  /** Ignores a receipt that is already in the queue. */
   async function sendOnce(receipt: Receipt, address: string, {paperWidthMm}: PrinterSettings) {
     const jobKey = JSON.stringify(receipt);
     if (pendingJobKeys.has(jobKey)) {
       return 'ignored';
     }
     pendingJobKeys.add(jobKey);
-    const isRetry = jobKey === JSON.stringify(state.failure?.receipt);
-    setState({pendingJobCount: pendingJobKeys.size, failure: isRetry ? undefined : state.failure});
+    setState({pendingJobCount: pendingJobKeys.size});
+    if (jobKey === JSON.stringify(getState().failure?.receipt)) {
+      setState({failure: undefined});
+    }
     try {
       const access = await services.printer.requestAccess();
       return access === 'granted'
@@ -114,11 +115,8 @@ export function createPrintService(
   }
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
     updateSettings,
     shareAsPdf,
     async print(receipt) {

@@ -4,12 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText, Button, Card, Column, IconButton, IconSquare, Row} from '../../components';
+import {useStyles} from '../../context/ThemeContext';
 import {usePrinting, usePrintService, usePrintState} from '../../hooks/usePrinting';
-import {SCREEN_MARGIN, SHADOWS} from '../../theme';
+import {type Colors, SCREEN_MARGIN, SHADOWS} from '../../theme';
 
 /** Floats over any screen. It is not a sheet, which would hold up the next sale. */
 export function PrintFailureNotice() {
   const {t} = useTranslation();
+  const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const {dismissFailure} = usePrintService();
   const {failure} = usePrintState();
@@ -61,13 +63,21 @@ export function PrintFailureNotice() {
   );
 }
 
-const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  card: {width: '100%', maxWidth: 448, gap: 10, padding: 12, boxShadow: SHADOWS.floating},
-});
+const createStyles = (colors: Colors) =>
+  StyleSheet.create({
+    overlay: {
+      position: 'absolute',
+      left: SCREEN_MARGIN,
+      right: SCREEN_MARGIN,
+      alignItems: 'center',
+      pointerEvents: 'box-none',
+    },
+    card: {
+      width: '100%',
+      maxWidth: 448,
+      gap: 10,
+      padding: 12,
+      borderColor: colors.danger,
+      boxShadow: SHADOWS.floating,
+    },
+  });

@@ -71,6 +71,13 @@ export function PrinterSettingsScreen() {
           {cause !== 'unsupported' && (
             <Button variant="tinted" label={t('common.retry')} onPress={refreshLookup} />
           )}
+          {settings.printer && (
+            <Button
+              variant="text"
+              label={t('printing.settings.stopUsing', {name: settings.printer.name})}
+              onPress={() => saveSettings({printer: undefined})}
+            />
+          )}
         </EmptyState>
       </Screen>
     );

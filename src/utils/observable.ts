@@ -1,4 +1,4 @@
-import type {Unsubscribe} from '../../src/services/types';
+import type {Unsubscribe} from '../services/types';
 
 export interface Observable<State> {
   getState(): State;
@@ -6,7 +6,7 @@ export interface Observable<State> {
   subscribe(listener: () => void): Unsubscribe;
 }
 
-/** State that a stand-in holds and that `useSyncExternalStore` can read. */
+/** State outside Redux that `useSyncExternalStore` can read. */
 export function createObservable<State extends object>(initialState: State): Observable<State> {
   const listeners = new Set<() => void>();
   let state = initialState;
