@@ -9,6 +9,7 @@ const SWITCH_LABELS = [
   ['isRefusing', 'Refuse pushed rows'],
   ['isStorageBroken', 'Storage fails'],
   ['isPhotoAccessDenied', 'Deny camera and gallery'],
+  ['isTextLarge', 'Text at 130%'],
 ] as const;
 
 const DELAYS_MS = [0, 1000, 4000, 12_000];

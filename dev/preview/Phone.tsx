@@ -1,4 +1,4 @@
-import {useMemo, useSyncExternalStore} from 'react';
+import {useEffect, useMemo, useSyncExternalStore} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {SafeAreaFrameContext, SafeAreaInsetsContext} from 'react-native-safe-area-context';
 
@@ -29,10 +29,14 @@ function StatusBar({height, isOffline}: {height: number; isOffline: boolean}) {
 export function Phone({handle}: {handle: PreviewHandle}) {
   const {services, runtime, navigationRef, switches} = handle;
   const {preferences} = useSyncExternalStore(runtime.subscribe, runtime.getSnapshot);
-  const {isOffline} = useSyncExternalStore(switches.subscribe, switches.getState);
+  const {isOffline, isTextLarge} = useSyncExternalStore(switches.subscribe, switches.getState);
   const {width, height} = useWindowDimensions();
   const frame = useMemo(() => ({x: 0, y: 0, width, height}), [width, height]);
   const insets = height >= NOTCHED_MIN_HEIGHT ? NOTCHED_INSETS : PLAIN_INSETS;
+
+  useEffect(() => {
+    document.body.classList.toggle('large-text', isTextLarge);
+  }, [isTextLarge]);
 
   return (
     <SafeAreaFrameContext value={frame}>

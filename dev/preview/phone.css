@@ -38,6 +38,11 @@ textarea {
   outline: none;
 }
 
+/* An approximation: a phone also keeps amounts fitted, and caps the scale of tab labels. */
+.large-text :is(input, textarea, [dir='auto']:not([aria-hidden])) {
+  zoom: 1.3;
+}
+
 .status-bar {
   position: fixed;
   inset: 0 0 auto;

@@ -8,6 +8,7 @@ const DEFAULT_SWITCHES = {
   isRefusing: false,
   isStorageBroken: false,
   isPhotoAccessDenied: false,
+  isTextLarge: false,
 };
 
 export type SwitchState = typeof DEFAULT_SWITCHES;

@@ -1,5 +1,6 @@
 import concurrently from 'concurrently';
 import {isIPv6} from 'node:net';
+import {setTimeout} from 'node:timers/promises';
 
 import {buildDevServer, startDevServer} from './devServer';
 
@@ -12,22 +13,41 @@ const {
   PREVIEW_PORT = '5173',
 } = process.env;
 
-async function runDevelopment(): Promise<void> {
-  console.log('Building the server…');
-  buildDevServer();
-  const listenAddress = `${isIPv6(DEV_HOST) ? `[${DEV_HOST}]` : DEV_HOST}:${SERVER_PORT}`;
-  const server = await startDevServer({LISTEN_ADDRESS: listenAddress}, line =>
-    console.log(`[server] ${line}`),
-  );
-  const serverUrl = server.url.replace(/0\.0\.0\.0|\[::\]/, '127.0.0.1');
+const urlHost = isIPv6(DEV_HOST) ? `[${DEV_HOST}]` : DEV_HOST;
 
+const POLL_INTERVAL_MS = 500;
+
+async function waitUntilListening(url: string): Promise<void> {
+  while (!(await fetch(url).catch(() => undefined))) {
+    await setTimeout(POLL_INTERVAL_MS, undefined, {ref: false});
+  }
+}
+
+/** Waits for Metro and the preview, whose own output would scroll the addresses away. */
+async function printAddresses(serverUrl: string): Promise<void> {
+  const previewUrl = `http://127.0.0.1:${PREVIEW_PORT}`;
+  const metroUrl = toLocalUrl(`http://${urlHost}:${METRO_PORT}`);
+  await Promise.all([previewUrl, `${metroUrl}/status`].map(waitUntilListening));
   console.log(`
-  Preview  http://127.0.0.1:${PREVIEW_PORT}  (choose "Open the sample stall")
-  Server   http://${listenAddress}  (sign-in codes are printed here)
-  Metro    http://${DEV_HOST}:${METRO_PORT}  (npm run android, npm run ios)
+  Preview  ${previewUrl}  (choose "Open the sample stall")
+  Server   ${serverUrl}  (sign-in codes are printed here)
+  Metro    ${metroUrl}  (npm run android, npm run ios)
 
   For a phone on this network, run: DEV_HOST=0.0.0.0 npm run dev
 `);
+}
+
+function toLocalUrl(url: string): string {
+  return url.replace(/0\.0\.0\.0|\[::\]/, '127.0.0.1');
+}
+
+async function runDevelopment(): Promise<void> {
+  console.log('Building the server…');
+  buildDevServer();
+  const server = await startDevServer({LISTEN_ADDRESS: `${urlHost}:${SERVER_PORT}`}, line =>
+    console.log(`[server] ${line}`),
+  );
+  const serverUrl = toLocalUrl(server.url);
 
   const {result} = concurrently(
     [
@@ -43,6 +63,7 @@ async function runDevelopment(): Promise<void> {
     ],
     {killOthersOn: ['failure', 'success']},
   );
+  void printAddresses(serverUrl);
   try {
     await result;
   } catch {

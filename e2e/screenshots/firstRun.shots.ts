@@ -26,6 +26,9 @@ test('sign-in and store setup', async ({device, capture}) => {
   await capture('store-setup', {hasTablet: true});
   await device.press('Open my stall');
   await capture('store-setup-invalid');
+  await device.setSwitches({isTextLarge: true});
+  await capture('store-setup-large-text');
+  await device.setSwitches({isTextLarge: false});
 
   await device.fill('Store name', 'Warung Bu Sri');
   await device.setOffline(true);
