@@ -39,8 +39,10 @@ CREATE TABLE sales (
     document          json NOT NULL,
     PRIMARY KEY (store_id, id)
 );
-CREATE INDEX sales_pull ON sales (store_id, business_date, revision);
-CREATE INDEX sales_history ON sales (store_id, business_date, paid_at, id);
+-- The predicates hold for every row. They hide these indexes from a lookup by id, which the planner
+-- would otherwise run on store_id alone while its statistics show one sale a store.
+CREATE INDEX sales_pull ON sales (store_id, business_date, revision) WHERE business_date IS NOT NULL;
+CREATE INDEX sales_history ON sales (store_id, business_date, paid_at, id) WHERE business_date IS NOT NULL;
 CREATE INDEX sales_paid_twice ON sales (store_id, business_date, paid_at, id) WHERE is_paid_twice;
 
 -- variant_id is set only when the variant's own stock level moved. The key ends with reason so that

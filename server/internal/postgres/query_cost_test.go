@@ -36,7 +36,7 @@ const historySQL = `
 	)
 	UPDATE stores SET revision = $1::int * $2::int * 3 + 3 WHERE revision = 0`
 
-// costFixture is a store with 10,000 sales over 1,000 days, beside 300 stores with two sales each.
+// costFixture is a store with 10,000 sales over 1,000 days, beside 300 stores with one sale each.
 type costFixture struct {
 	t       *testing.T
 	orm     *gorm.DB
@@ -50,7 +50,7 @@ func newCostFixture(t *testing.T) costFixture {
 	require.NoError(t, database.Migrate(t.Context()))
 	fixture := costFixture{t: t, orm: database.orm}
 
-	fixture.addStores(300, 1, 1)
+	fixture.addStores(300, 0, 1)
 	// Statistics from before the large store existed make it look as small as the others.
 	require.NoError(t, fixture.orm.Exec("ANALYZE").Error)
 	fixture.addStores(1, 1_000, 10)

@@ -12,12 +12,15 @@ import (
 	"awning/server/internal/pos"
 )
 
-// dayTotalsSQL takes the store ($1), the dates ($2), and the name of the column to sum.
+// dayTotalsSQL takes the store ($1), the dates ($2), and the name of the column to sum. The
+// ORDER BY makes the planner read each date through the index that has it.
 const dayTotalsSQL = `
 	SELECT requested.date AS key, totals.* FROM unnest($2::text[]) AS requested (date), LATERAL (
-		SELECT least(coalesce(sum(%[1]s), 0), 9223372036854775807)::bigint AS revenue, count(%[1]s) AS sale_count
-		FROM sales WHERE store_id = $1 AND business_date = requested.date::date AND NOT is_voided) AS totals
-	ORDER BY key DESC`
+		SELECT least(coalesce(sum(amount), 0), 9223372036854775807)::bigint AS revenue, count(amount) AS sale_count
+		FROM (
+			SELECT %s AS amount FROM sales
+			WHERE store_id = $1 AND business_date = requested.date::date AND NOT is_voided
+			ORDER BY revision) AS day) AS totals`
 
 // ListSales returns the page of sales that follows cursor. The filter must have passed
 // pos.CheckSalesFilter, and cursor must not be later than its last date.
