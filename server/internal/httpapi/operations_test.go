@@ -19,10 +19,11 @@ var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
 
 // operation is an operation of the contract. Its path has a random id for each parameter.
 type operation struct {
-	id       string
-	method   string
-	path     string
-	isPublic bool
+	id         string
+	method     string
+	path       string
+	isPublic   bool
+	queryNames []string
 }
 
 func listOperations(t *testing.T) []operation {
@@ -32,11 +33,18 @@ func listOperations(t *testing.T) []operation {
 	var operations []operation
 	for path, pathItem := range spec.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
+			var queryNames []string
+			for _, parameter := range definition.Parameters {
+				if parameter.Value.In == "query" {
+					queryNames = append(queryNames, parameter.Value.Name)
+				}
+			}
 			operations = append(operations, operation{
-				id:       definition.OperationID,
-				method:   method,
-				path:     pathParameterPattern.ReplaceAllString(path, uuid.NewString()),
-				isPublic: definition.Security != nil && len(*definition.Security) == 0,
+				id:         definition.OperationID,
+				method:     method,
+				path:       pathParameterPattern.ReplaceAllString(path, uuid.NewString()),
+				isPublic:   definition.Security != nil && len(*definition.Security) == 0,
+				queryNames: queryNames,
 			})
 		}
 	}
