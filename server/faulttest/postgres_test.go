@@ -169,6 +169,30 @@ func TestSalesReturnAfterPointInTimeRecovery(t *testing.T) {
 	requireSaleCount(t, client, 20)
 }
 
+func TestCopyMadeFromATemplateHasANewEpoch(t *testing.T) {
+	original, cluster := startServerWithCluster(t)
+	client := openStore(original)
+	original.Stop()
+
+	cluster.ExecAsSuperuser(`CREATE DATABASE awning_copy TEMPLATE awning OWNER awning`)
+
+	copied := apitest.StartServer(t, apitest.Environment{"DATABASE_URL": cluster.URL + "_copy"})
+	sendPush(client.WithBaseURL(copied.URL), newSaleRows(1)).RequireError(http.StatusConflict, api.ErrorCodeSyncEpochChanged)
+}
+
+func TestRequestsGetA503WhilePostgresIsReadOnly(t *testing.T) {
+	server, cluster := startServerWithCluster(t)
+	client := openStore(server)
+
+	cluster.Stop()
+	cluster.Start("default_transaction_read_only=on")
+
+	// More requests than pooled connections, so that a new connection is tried.
+	for range 5 {
+		client.Get("/health/ready").RequireError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
+	}
+}
+
 func TestAccountNewerThanTheBackupIsNotToldToEraseItsData(t *testing.T) {
 	server, cluster := startServerWithCluster(t)
 	dumpDatabase(cluster)

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -43,6 +44,10 @@ func Open(ctx context.Context, databaseURL string, maxConnectionCount int) (*Dat
 	}
 	if connectionConfig.ConnectTimeout == 0 {
 		connectionConfig.ConnectTimeout = defaultConnectTimeout
+	}
+	if connectionConfig.ValidateConnect == nil {
+		// A server that is still recovering accepts connections, but cannot serve any request.
+		connectionConfig.ValidateConnect = pgconn.ValidateConnectTargetSessionAttrsReadWrite
 	}
 	connectionConfig.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout
 

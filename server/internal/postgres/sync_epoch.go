@@ -8,11 +8,11 @@ import (
 // syncEpochSQL yields the epoch, or null while sync_epoch_seed is empty.
 //
 // A physical restore (base backup, point-in-time recovery, disk snapshot, failover) empties the
-// unlogged table. A logical restore copies the seed, but in a new transaction (xmin) or a new
-// cluster (system_identifier). A clean restart and VACUUM change none of the three.
+// unlogged table. Any other copy keeps the seed, but is in a new transaction (xmin), database (oid)
+// or cluster (system_identifier). A clean restart and VACUUM change none of the four.
 const syncEpochSQL = `(
-	SELECT md5(concat_ws(':', seed, xmin, (pg_control_system()).system_identifier))
-	FROM sync_epoch_seed WHERE is_singleton
+	SELECT md5(concat_ws(':', seed, sync_epoch_seed.xmin, pg_database.oid, (pg_control_system()).system_identifier))
+	FROM sync_epoch_seed, pg_database WHERE is_singleton AND datname = current_database()
 )`
 
 // GetSyncEpoch returns the value that changes whenever the database may have lost commits.
