@@ -136,3 +136,45 @@ test('1.005 kg at 12,500 is 12,563 on the screen, the receipt and the server', a
 
   await expect(secondDevice.getText('1,005 kg Fish').locator('..')).toContainText('12.563');
 });
+
+test('Acceptance 10: an offline sale reaches a second device within 30 seconds of reconnecting', async ({
+  device,
+  secondDevice,
+}) => {
+  await device.dispatch('addProduct', {name: 'Iced Tea', price: 5000});
+  await secondDevice.join(device);
+  await secondDevice.press('History', 'tab');
+  const saleRow = secondDevice.getButton(/Order (A-)?1/);
+  await device.setOffline(true);
+
+  await device.press(/^Iced Tea,/);
+  await device.press('Exact cash');
+  await expect(device.getText(/^Order (A-)?1 paid$/)).toBeVisible();
+  await secondDevice.dispatch('syncNow');
+  await expect(saleRow).toBeHidden();
+  await device.setOffline(false);
+
+  await expect(saleRow).toContainText('Rp5.000', {timeout: 30_000});
+});
+
+test("an order that is being edited takes in another phone's addition", async ({
+  device,
+  secondDevice,
+}) => {
+  await device.dispatch('addProduct', {name: 'Satay', price: 20_000});
+  await device.dispatch('addCustomAmountToCart', 'Tea', 4000);
+  const order = await device.dispatch('saveCartAsOrder');
+  await device.dispatch('syncNow');
+  await secondDevice.join(device);
+  await device.dispatch('openOrderInCart', order.id);
+  await device.press(/^Satay,/);
+
+  await secondDevice.dispatch('openOrderInCart', order.id);
+  await secondDevice.dispatch('addCustomAmountToCart', 'Rice', 5000);
+  await secondDevice.dispatch('saveCartAsOrder');
+  await expect(device.getButton('Open cart: 3 items, Rp29.000')).toBeVisible();
+  await device.press('Save');
+
+  await secondDevice.press('Orders', 'tab');
+  await expect(secondDevice.getText('Unpaid · Rp29.000')).toBeVisible();
+});

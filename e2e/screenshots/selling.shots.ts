@@ -72,7 +72,7 @@ test('cashier', async ({device, capture}) => {
   await capture('order-name');
   await device.press('Save');
   await capture('cart-discounted');
-  await device.press(/^Mie Ayam/);
+  await device.press(/^Edit Mie Ayam/);
   await capture('line');
   await device.press('Close');
   await device.press('Custom amount');
@@ -94,7 +94,7 @@ test('payment and receipt', async ({device, capture}) => {
   await capture('payment-transfer');
   await device.press('E-wallet', 'radio');
   await capture('payment-ewallet');
-  await device.press('Show QR to the customer');
+  await device.press('Show your QR code');
   await capture('payment-qr');
   await device.press('Close');
   await device.press('Cash', 'radio');

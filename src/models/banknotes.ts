@@ -32,18 +32,22 @@ export function suggestCashAmounts(
   total: number,
   {currency, currencyExponent}: MoneyFormat,
 ): number[] {
-  const roundedAmounts = (BANKNOTES_BY_CURRENCY[currency] ?? DEFAULT_BANKNOTES)
-    .map(banknote => banknote * 10 ** currencyExponent)
-    .filter(
-      (banknote, index, banknotes) =>
-        banknote * MAX_NOTE_COUNT >= total || index === banknotes.length - 1,
-    )
+  const banknotes = (BANKNOTES_BY_CURRENCY[currency] ?? DEFAULT_BANKNOTES).map(
+    banknote => banknote * 10 ** currencyExponent,
+  );
+  const roundedAmounts = banknotes
+    .filter(banknote => banknote * MAX_NOTE_COUNT >= total || banknote === banknotes.at(-1))
     .map(banknote => Math.ceil(total / banknote) * banknote);
   // Three notes of 20 are unlikely for a total that one note of 50 covers.
-  return roundedAmounts
-    .filter(
-      (amount, index) =>
-        amount > total && roundedAmounts.slice(index + 1).every(other => other > amount),
-    )
-    .slice(0, SUGGESTION_COUNT);
+  const amounts = roundedAmounts.filter(
+    (amount, index) =>
+      amount > total && roundedAmounts.slice(index + 1).every(other => other > amount),
+  );
+  // The smallest single note that covers the total is the likeliest, so it is always offered.
+  const singleNotes = amounts.filter(amount => banknotes.includes(amount));
+  const combinations = amounts.filter(amount => !banknotes.includes(amount));
+  return [...combinations.slice(0, SUGGESTION_COUNT - 1), ...singleNotes].slice(
+    0,
+    SUGGESTION_COUNT,
+  );
 }

@@ -5,6 +5,7 @@ export const selling: typeof english = {
     search: 'Cari menu',
     closeSearch: 'Tutup pencarian',
     stockLeft: 'Sisa {{quantity}}',
+    negativeStock: 'Stok {{quantity}}',
     soldOut: 'Habis',
     inCart: '{{quantity}} di pesanan',
     pastStock: 'Ditambahkan, tetapi melebihi stok',
@@ -46,7 +47,7 @@ export const selling: typeof english = {
     lineNote: 'Catatan untuk dapur',
     addNote: 'Tambah catatan',
     newLine: 'Baru',
-    editLineHint: 'Mengubah jumlah atau catatan',
+    editLine: 'Ubah {{description}}',
     noLinesLeft: 'Pesanan ini sudah kosong. Tambahkan item, atau batalkan di tab Pesanan.',
     paidElsewhere:
       'Pesanan {{number}} sudah dibayar di ponsel lain. Hanya item yang belum dibayar tetap di sini.',
@@ -136,6 +137,7 @@ export const selling: typeof english = {
     split: 'Pisah',
     noSplit: 'Batal pisah',
     splitHint: 'Isi bagian pertama, lalu bayar sisanya.',
+    chooseMethod: 'Pilih cara membayar sisanya.',
     thenLeft: 'Sisa setelah ini',
     leftOf: 'Sisa dari {{total}}',
     takePart: 'Terima {{amount}} dan lanjut',
@@ -144,7 +146,7 @@ export const selling: typeof english = {
       'Periksa aplikasi bank Anda sebelum konfirmasi. Awning tidak bisa melihat rekening Anda.',
     ewalletHint:
       'Periksa aplikasi dompet digital Anda sebelum konfirmasi. Awning tidak bisa melihat saldo Anda.',
-    showQr: 'Tunjukkan QR ke pelanggan',
+    showQr: 'Tunjukkan kode QR',
     addQr: 'Tambah gambar QR Anda',
     qrPicture: 'Kode QR pembayaran warung',
     scanHint: 'Pindai, masukkan nominal ini, lalu tunjukkan ke kasir.',

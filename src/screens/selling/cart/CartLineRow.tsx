@@ -38,6 +38,11 @@ export const CartLineRow = memo(function CartLineRowContent({
   const oversoldStock = useAppSelector(state => selectOversoldStock(state, getLineStockId(line)));
   const options = [line.variantName ?? [], line.modifierNames ?? []].flat().join(', ');
   const total = formatAmount(line.lineTotal);
+  const stockWarning =
+    oversoldStock === undefined ? '' : formatStock(oversoldStock, line.unitLabel);
+  const description = [line.name, options, line.note, total, stockWarning]
+    .filter(Boolean)
+    .join(', ');
   const isTotalInline = !isNarrow && total.length <= MAX_INLINE_TOTAL_LENGTH;
 
   return (
@@ -52,7 +57,7 @@ export const CartLineRow = memo(function CartLineRowContent({
       ]}>
       <Row gap={8} style={styles.row}>
         <Touchable
-          accessibilityHint={t('selling.cart.editLineHint')}
+          aria-label={t('selling.cart.editLine', {description})}
           onPress={() => onEdit(line.id)}
           style={styles.description}>
           <AppText variant="bodyStrong" numberOfLines={2}>
@@ -76,13 +81,7 @@ export const CartLineRow = memo(function CartLineRowContent({
           )}
           {!isTotalInline && <AppText variant="control">{total}</AppText>}
           {isAdded && <Badge label={t('selling.cart.newLine')} />}
-          {oversoldStock !== undefined && (
-            <Badge
-              tone="warning"
-              icon="alert-outline"
-              label={formatStock(oversoldStock, line.unitLabel)}
-            />
-          )}
+          {stockWarning ? <Badge tone="warning" icon="alert-outline" label={stockWarning} /> : null}
         </Touchable>
         {isMeasured(line.unitLabel) ? (
           <Chip

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button, IconButton, Row, Sheet} from '../../../components';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {ClosedOrderNotice} from '../components/ClosedOrderNotice';
 import type {Checkout} from '../useCheckout';
 import {CartLines} from './CartLines';
 import {CartSummary} from './CartSummary';
@@ -45,6 +46,7 @@ export function CartSheet({checkout, onClose}: {checkout: Checkout; onClose(): v
           </Row>
         </>
       }>
+      <ClosedOrderNotice />
       <CartLines cart={cart} />
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {Chip, ChipRow, Column, Divider, ValueRow, type IconName} from '../../../components';
 import {useLayout} from '../../../hooks/useLayout';
@@ -44,7 +45,7 @@ export function CartSummary({checkout: {cart, totals}}: {checkout: Checkout}) {
         {renderChip('customAmount', 'plus')}
       </ChipRow>
       <Divider />
-      <Column gap={2}>
+      <Column gap={2} style={!isShort && styles.totals}>
         {(!isShort || totals.discount > 0) && (
           <ValueRow
             label={t('selling.cart.subtotal')}
@@ -65,3 +66,7 @@ export function CartSummary({checkout: {cart, totals}}: {checkout: Checkout}) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  totals: {paddingBottom: 4},
+});

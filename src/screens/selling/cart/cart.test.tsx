@@ -41,12 +41,14 @@ test('refuses a discount above 100%', async () => {
 test("changes a line's quantity and note", async () => {
   const app = await openCart();
 
-  await press(/^Tea Add note/);
+  await press(/^Edit Tea/);
   await pressKeys('12');
   await fill('Note for the kitchen', 'No ice');
   await press('Save');
 
-  expect(selectCart(app.state).lines).toMatchObject([{quantityThousandths: 12_000, note: 'No ice'}]);
+  expect(selectCart(app.state).lines).toMatchObject([
+    {quantityThousandths: 12_000, note: 'No ice'},
+  ]);
 });
 
 test('closes when its last item is removed', async () => {

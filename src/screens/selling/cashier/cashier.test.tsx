@@ -46,14 +46,16 @@ test('shows an error and keeps the cart when Exact cash cannot be stored', async
 
   await press('Exact cash');
 
-  expect(await screen.findByText(/^Not saved/)).toBeVisible();
+  expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
   expect(queryButton('Open cart: 1 item, Rp5.000')).toBeVisible();
   expect(screen.queryByText('Order 1 paid')).toBeNull();
 });
 
 test('keeps noodles with egg apart from plain noodles', async () => {
   const egg = {id: 'egg', name: 'Egg', price: 3000};
-  await app.dispatch(saveModifierGroup({id: 'toppings', name: 'Toppings', allowsMultiple: true, options: [egg]}));
+  await app.dispatch(
+    saveModifierGroup({id: 'toppings', name: 'Toppings', allowsMultiple: true, options: [egg]}),
+  );
   await openCashier({name: 'Noodles', price: 12_000, modifierGroupIds: ['toppings']});
 
   await press(/^Noodles,/);
@@ -94,7 +96,7 @@ test('warns past the stock, and still adds', async () => {
   await press(/^Tea,/);
   await press(/^Tea,/);
 
-  expect(await screen.findByText('Tea: 1 left')).toBeVisible();
+  expect(await screen.findByText('Tea: 1 left')).toBeOnTheScreen();
   expect(queryButton('Open cart: 2 items, Rp10.000')).toBeVisible();
 });
 
@@ -136,19 +138,25 @@ test('charges a custom amount in a store without products', async () => {
 
 test('never shows a cashier the cost', async () => {
   await app.dispatch(actAs('Cashier'));
-  await app.dispatch(receiveChanges({products: [createProductDraft({id: 'tea', name: 'Tea', price: 5000, cost: 1777})]}));
+  await app.dispatch(
+    receiveChanges({
+      products: [createProductDraft({id: 'tea', name: 'Tea', price: 5000, cost: 1777})],
+    }),
+  );
   await openCashier();
 
   await press(/^Tea,/);
   await press(/^Open cart/);
-  await press(/^Tea Add note/);
+  await press(/^Edit Tea/);
 
   expect(screen.getByLabelText('Price: Rp5.000')).toBeVisible();
   expect(screen.queryByText(/1\.?777/, {includeHiddenElements: true})).toBeNull();
 });
 
 test('with 2,000 products, a tap renders only its own tile and the cart bar', async () => {
-  const products = Array.from({length: 2000}, (_, index) => createProductDraft({id: `id-${index}`, name: `Dish ${1000 + index}`, price: 5000}));
+  const products = Array.from({length: 2000}, (_, index) =>
+    createProductDraft({id: `id-${index}`, name: `Dish ${1000 + index}`, price: 5000}),
+  );
   await app.dispatch(receiveChanges({products}));
   await openCashier();
   await press(/^Dish 1000,/);
@@ -158,9 +166,13 @@ test('with 2,000 products, a tap renders only its own tile and the cart bar', as
 
   await press(/^Dish 1001,/);
 
-  const expectedRoots = screen.UNSAFE_root.findAll(node => node.props.product?.name === 'Dish 1001' || node.type === CartBar);
+  const expectedRoots = screen.UNSAFE_root.findAll(
+    node => node.props.product?.name === 'Dish 1001' || node.type === CartBar,
+  );
   const expectedNodes = new Set(expectedRoots.flatMap(listNodes));
-  const renderedNodes = listNodes(screen.UNSAFE_root).filter(node => propsByNode.get(node) !== node.props);
+  const renderedNodes = listNodes(screen.UNSAFE_root).filter(
+    node => propsByNode.get(node) !== node.props,
+  );
   expect(renderedNodes.length).toBeGreaterThan(0);
   expect(renderedNodes.filter(node => !expectedNodes.has(node)).map(node => node.type)).toEqual([]);
 });

@@ -58,6 +58,7 @@ export function OrdersScreen() {
   const hasFilters =
     orders.length > 0 && (tracksPreparation || ordersByFilter.inProgress.length > 0);
   const shownOrders = hasFilters ? ordersByFilter[selectedFilter] : orders;
+  const columnCount = Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH));
   const hasShownOrders = shownOrders.length > 0;
 
   const actions: OrderActions = {
@@ -111,8 +112,10 @@ export function OrdersScreen() {
     <Screen isFullWidth isScrollable={!hasShownOrders} header={header} overlay={sheets}>
       {hasShownOrders && (
         <FlashList
+          // FlashList keeps the row heights of the previous layout after a rotation.
+          key={columnCount}
           data={shownOrders}
-          numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
+          numColumns={columnCount}
           keyExtractor={order => order.id}
           renderItem={({item}) => <OrderCard order={item} actions={actions} />}
           maintainVisibleContentPosition={{disabled: true}}

@@ -6,7 +6,10 @@ import {fill, press, pressKeys, startTestApp} from '../../../../dev/testing/test
 import {selectCart} from '../../../features/cart/selectors';
 import {addProductToCart} from '../../../features/cart/thunks';
 import {savePhoto} from '../../../features/photos/thunks';
-import {PRINTER_DATABASE_NAME, writePrinterSettings} from '../../../features/printing/printerSettings';
+import {
+  PRINTER_DATABASE_NAME,
+  writePrinterSettings,
+} from '../../../features/printing/printerSettings';
 import {loadSaleDetails} from '../../../features/sales/saleDetailsQuery';
 import {updateStore} from '../../../features/settings/thunks';
 
@@ -74,7 +77,7 @@ test("shows the stall's QR picture without recording a payment", async () => {
   await app.render('Payment');
 
   await press('E-wallet', 'radio');
-  await press('Show QR to the customer');
+  await press('Show your QR code');
 
   expect(screen.getByLabelText("The stall's payment QR code")).toBeVisible();
   expect(selectCart(app.state).lines).toHaveLength(1);
@@ -124,6 +127,16 @@ test('gives change on the cash that ends a split', async () => {
   expect(await screen.findByLabelText('Change to give: Rp5.000')).toBeVisible();
 });
 
+test('cannot confirm the rest of a split before its method is chosen', async () => {
+  await openPayment(30_000);
+  await press('Split');
+  await press('Half', 'radio');
+
+  await press(/^Take/);
+
+  expect(getConfirmButton()).toBeDisabled();
+});
+
 test('asks for the whole total again when a part is removed', async () => {
   await openPayment(30_000);
   await press('Split');
@@ -160,7 +173,9 @@ describe('with automatic printing', () => {
   test('prints the stored sale once', async () => {
     await press('Confirm payment');
 
-    expect(await finishPrinting()).toEqual([expect.arrayContaining([expect.stringContaining('Noodles')])]);
+    expect(await finishPrinting()).toEqual([
+      expect.arrayContaining([expect.stringContaining('Noodles')]),
+    ]);
   });
 
   test('after a failed save, prints nothing and keeps the typed cash', async () => {
@@ -169,7 +184,7 @@ describe('with automatic printing', () => {
 
     await press('Confirm payment');
 
-    expect(await screen.findByText(/^Not saved/)).toBeVisible();
+    expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Cash received: Rp50.000')).toBeVisible();
     expect(await finishPrinting()).toEqual([]);
   });

@@ -2,7 +2,7 @@ import {useState} from 'react';
 
 import {useTextRules} from '../../../components';
 import {MAX_TRANSACTIONS_PER_SALE} from '../../../models/limits';
-import {evaluateTender, type Tender} from '../../../models/tender';
+import {evaluateTender} from '../../../models/tender';
 import type {PaymentMethod, Transaction} from '../../../models/types';
 import {sumBy} from '../../../utils/collections';
 import {useAmountEntry} from '../useAmountEntry';
@@ -11,7 +11,7 @@ export type PaymentDraft = ReturnType<typeof usePaymentDraft>;
 
 /** Holds what the cashier has entered to pay `total`: the parts of a split, and the current tender. */
 export function usePaymentDraft(total: number) {
-  const [method, setMethod] = useState<PaymentMethod>('cash');
+  const [method, setMethod] = useState<PaymentMethod | undefined>('cash');
   const [isSplit, setIsSplit] = useState(false);
   const [parts, setParts] = useState<Transaction[]>([]);
   const [customerName, setCustomerName] = useState('');
@@ -25,10 +25,7 @@ export function usePaymentDraft(total: number) {
   // A debt always takes the whole rest, so it is the last part of a split.
   const usesKeypad = method === 'cash' || (isSplit && method !== 'receivable');
   const amount = usesKeypad ? amountEntry.value : dueAmount;
-  const tender: Tender =
-    method === 'receivable'
-      ? {method, amount, customerName: parsedName.data, dueDate}
-      : {method, amount};
+  const debtFields = method === 'receivable' && {customerName: parsedName.data, dueDate};
   const allowsPartial = isSplit && parts.length < MAX_TRANSACTIONS_PER_SALE - 1;
 
   function replaceParts(newParts: Transaction[]) {
@@ -51,9 +48,15 @@ export function usePaymentDraft(total: number) {
     amountEntry,
     allowsPartial,
     customerNameError: customerName.trim() ? parsedName.error?.issues[0]?.message : undefined,
-    result: evaluateTender(tender, dueAmount, allowsPartial),
-    addPart: (part: Transaction) => replaceParts([...parts, part]),
-    removePart: (removedPart: Transaction) =>
-      replaceParts(parts.filter(part => part !== removedPart)),
+    result: method && evaluateTender({method, amount, ...debtFields}, dueAmount, allowsPartial),
+    addPart(part: Transaction) {
+      replaceParts([...parts, part]);
+      // With a method still selected, a double tap would also confirm the rest in that method.
+      setMethod(undefined);
+    },
+    removePart(removedPart: Transaction) {
+      replaceParts(parts.filter(part => part !== removedPart));
+      setMethod(removedPart.method);
+    },
   };
 }

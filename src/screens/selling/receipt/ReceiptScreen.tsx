@@ -13,6 +13,7 @@ import {
 import {PrinterStatus} from '../../../components/PrinterStatus';
 import {ReceiptPreview} from '../../../components/ReceiptPreview';
 import {useGetSaleDetailsQuery} from '../../../features/sales/saleDetailsQuery';
+import {useLayout} from '../../../hooks/useLayout';
 import {usePrinting} from '../../../hooks/usePrinting';
 import {useReceiptContext} from '../../../hooks/useReceiptContext';
 import {buildSaleReceipt} from '../../../models/receipt/saleReceipt';
@@ -36,6 +37,7 @@ function ReceiptSkeleton() {
 export function ReceiptScreen() {
   const {t} = useTranslation();
   const {saleId} = useRouteParams<'Receipt'>();
+  const {isNarrow} = useLayout();
   const {popToTabs} = useAppNavigation();
   const {print, shareAsPdf, isSharing} = usePrinting();
   const receiptContext = useReceiptContext();
@@ -68,7 +70,7 @@ export function ReceiptScreen() {
               onPress={() => print(receipt)}
             />
             <Button
-              flex={1}
+              flex={isNarrow ? 1.7 : 1}
               variant="tinted"
               icon="share-variant-outline"
               label={t('selling.receipt.shareAsPdf')}

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
@@ -11,7 +11,7 @@ import {
 import {useAppSelector} from '../../../../hooks/redux';
 import {listModifierGroups} from '../../../../models/productOptions';
 import {isMeasured} from '../../../../models/quantity';
-import type {Product} from '../../../../models/types';
+import type {Category, Product} from '../../../../models/types';
 import {SCREEN_MARGIN} from '../../../../theme';
 import {CART_BAR_CLEARANCE} from '../../cart/CartBar';
 import {CustomAmountSheet} from '../../cart/CustomAmountSheet';
@@ -24,6 +24,13 @@ interface ProductBrowserProps {
   /** Undefined while the search field is closed. A search covers every category. */
   search: string | undefined;
   onCloseSearch(): void;
+}
+
+/** Follows the order of the tabs, with uncategorized products last. The sort is stable. */
+function sortByCategory(products: Product[], categories: Category[]): Product[] {
+  const indexById = new Map(categories.map(({id}, index) => [id, index]));
+  const getIndex = ({categoryId = ''}: Product) => indexById.get(categoryId) ?? categories.length;
+  return [...products].sort((a, b) => getIndex(a) - getIndex(b));
 }
 
 /** The category tabs, the grid, and the sheets that its tiles open. */
@@ -39,7 +46,13 @@ export function ProductBrowser({search, onCloseSearch}: ProductBrowserProps) {
   const categoryId = isSearching
     ? undefined
     : categories.find(({id}) => id === selectedCategoryId)?.id;
-  const products = useAppSelector(state => selectMatchingProducts(state, search ?? '', categoryId));
+  const matchingProducts = useAppSelector(state =>
+    selectMatchingProducts(state, search ?? '', categoryId),
+  );
+  const products = useMemo(
+    () => sortByCategory(matchingProducts, categories),
+    [categories, matchingProducts],
+  );
   const openCustomAmount = useCallback(() => setIsCustomAmountOpen(true), []);
 
   const chooseProduct = useCallback(

@@ -70,7 +70,7 @@ export const ProductTile = memo(function ProductTileContent({
       ) : null}
       {count > 0 && (
         <PopIn key={count} style={styles.count}>
-          <AppText variant="control" color="onPrimary" allowFontScaling={false}>
+          <AppText aria-hidden variant="control" color="onPrimary" allowFontScaling={false}>
             {count}
           </AppText>
         </PopIn>

@@ -57,7 +57,7 @@ export function AmountPad({draft}: {draft: PaymentDraft}) {
         }}
         result={getResultFigure()}
         error={
-          result.status === 'excessive'
+          result?.status === 'excessive'
             ? t('errors.field.maximum', {maximum: formatMoney(dueAmount)})
             : undefined
         }

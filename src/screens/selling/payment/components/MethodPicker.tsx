@@ -8,7 +8,7 @@ import type {PaymentMethod} from '../../../../models/types';
 const METHODS: PaymentMethod[] = ['cash', 'ewallet', 'transfer', 'receivable'];
 
 interface MethodPickerProps {
-  value: PaymentMethod;
+  value: PaymentMethod | undefined;
   onChange(method: PaymentMethod): void;
 }
 

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {
   AmountText,
   AppText,
+  Banner,
   Button,
   Column,
   EmptyState,
@@ -25,6 +26,10 @@ import {PayLaterPanel} from './PayLaterPanel';
 import {SplitParts} from './SplitParts';
 
 function MethodPanel({draft}: {draft: PaymentDraft}) {
+  const {t} = useTranslation();
+  if (!draft.method) {
+    return <Banner tone="primary" icon="arrow-up" message={t('selling.payment.chooseMethod')} />;
+  }
   if (draft.method === 'receivable') {
     return <PayLaterPanel draft={draft} />;
   }
@@ -53,9 +58,9 @@ export function PaymentForm({checkout: {cart, totals, isBusy, payCart}}: {checko
     : `${t('selling.cart.total')} · ${t('common.itemCount', {count: countItems(cart.lines)})}`;
 
   function submitTender() {
-    if (result.status === 'partial') {
+    if (result?.status === 'partial') {
       draft.addPart(result.transaction);
-    } else if (result.status === 'full') {
+    } else if (result?.status === 'full') {
       void payCart([...parts, result.transaction], sale => {
         allowLeaving();
         replace('Receipt', {saleId: sale.id});
@@ -72,7 +77,7 @@ export function PaymentForm({checkout: {cart, totals, isBusy, payCart}}: {checko
     />
   );
   const submitLabel =
-    result.status === 'partial'
+    result?.status === 'partial'
       ? t('selling.payment.takePart', {amount: formatMoney(draft.amount)})
       : t('selling.payment.confirm');
 
@@ -89,7 +94,7 @@ export function PaymentForm({checkout: {cart, totals, isBusy, payCart}}: {checko
       footer={
         <Button
           label={submitLabel}
-          isDisabled={!result.transaction}
+          isDisabled={!result?.transaction}
           isBusy={isBusy}
           onPress={submitTender}
         />
