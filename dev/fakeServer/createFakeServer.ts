@@ -3,6 +3,7 @@ import type {PushRow, Schemas} from '../../src/models/types';
 import type {Clock} from '../../src/services/types';
 import {FakeAccounts, SYNC_EPOCH, toAccount} from './fakeAccounts';
 import {FakeStore} from './fakeStore';
+import {listDeletionLogs, listSales} from './history';
 import {FakeFailure, type FakeRequest, type FakeResponse, type FakeRoute} from './types';
 
 const WINDOW_DAY_COUNT = 35;
@@ -82,6 +83,8 @@ export function createFakeServer(clock: Pick<Clock, 'getTimeMs'>) {
       return respond({results: rows.map(row => applyRow(store, row))});
     },
     'GET /sync/pull': request => respond(pullChanges(request)),
+    'GET /sales': request => respond(listSales(getStore(request), request.query)),
+    'GET /deletion-logs': request => respond(listDeletionLogs(getStore(request), request.query)),
     'POST /sync/lookup'(request) {
       const store = getStore(request);
       const {ids} = request.body as Schemas['LookupRequest'];

@@ -14,7 +14,7 @@ const TOOLTIP_GAP = 12;
 export interface ChartPoint {
   /** Not negative. The axis starts at zero. */
   value: number;
-  /** Names the point in the tooltip: `Sunday 10 January`. */
+  /** Names the point in the tooltip: `Sun 10 Jan`. */
   label: string;
   valueText: string;
 }

@@ -61,7 +61,7 @@ export const records = {
     notice_other: '{{count}} orders were paid twice.',
     review: 'Review',
     explanation:
-      'This order was also paid on another phone. Both payments count as revenue until you void one.',
+      'This order was also paid on another phone. Both payments count as revenue until you void this one.',
   },
   sale: {
     title: 'Sale',
@@ -121,7 +121,7 @@ export const records = {
     empty: {
       title: 'Nothing was deleted',
       message:
-        'Voided sales, cancelled orders and deleted products are kept here, with who did it and why.',
+        'Voided sales, cancelled orders and deleted products are kept here, with who and why.',
     },
   },
   export: {

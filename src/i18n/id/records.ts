@@ -64,7 +64,7 @@ export const records: typeof english = {
     notice_other: '{{count}} pesanan dibayar dua kali.',
     review: 'Periksa',
     explanation:
-      'Pesanan ini juga dibayar di HP lain. Keduanya dihitung sebagai omzet sampai salah satu dibatalkan.',
+      'Pesanan ini juga dibayar di HP lain. Keduanya dihitung sebagai omzet sampai pembayaran ini dibatalkan.',
   },
   sale: {
     title: 'Penjualan',

@@ -15,7 +15,7 @@ export function DeletionRow({log, onPress}: {log: DeletionLog; onPress(): void})
     <Touchable onPress={() => onPress()} style={styles.row}>
       <IconSquare {...iconProps} />
       <Column flex={1} gap={2}>
-        <Row isWrapping justify="space-between" style={styles.line}>
+        <Row isWrapping gap={0} justify="space-between" style={styles.line}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
-  line: {rowGap: 0},
+  line: {columnGap: 12},
 });

@@ -63,7 +63,7 @@ export function RevenueCard({days, onPress}: RevenueCardProps) {
         height={isTablet ? 220 : 88}
         points={chartDays.map(day => ({
           value: day.revenue,
-          label: formatDate(day.date, 'long'),
+          label: `${formatDate(day.date, 'shortWeekday')} ${formatDate(day.date, 'dayMonth')}`,
           valueText: formatMoney(day.revenue),
         }))}
         axisLabels={[...pastAxisLabels, t('common.today')]}

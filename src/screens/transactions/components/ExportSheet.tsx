@@ -83,7 +83,9 @@ export function ExportSheet({selection, onSelectionChange, onClose}: ExportSheet
             icon="tray-arrow-up"
             label={t(state.status === 'failed' ? 'common.retry' : 'records.export.start')}
             isBusy={state.status === 'running'}
-            onPress={() => startExport(range)}
+            onPress={() => {
+              void startExport(range);
+            }}
           />
         </>
       }>

@@ -11,7 +11,6 @@ import {
   IconButton,
   ListRow,
   PAYMENT_METHOD_ICONS,
-  Row,
   RowGroup,
   SearchField,
   Sheet,
@@ -50,25 +49,21 @@ export function FilterBar({controls}: {controls: ListControls}) {
 
   return (
     <Column gap={4} style={styles.bar}>
-      <Row gap={4} style={styles.chipLine}>
-        <Column flex={1}>
-          <ChipRow>
-            <DateRangeChip value={selection} today={today} onChange={setSelection} />
-            <Chip
-              role="button"
-              isSelected={kind !== 'all'}
-              label={getKindLabel(kind)}
-              trailingIcon="chevron-down"
-              onPress={() => setIsKindSheetOpen(true)}
-            />
-          </ChipRow>
-        </Column>
+      <ChipRow>
         <IconButton
           icon={isSearching ? 'close' : 'magnify'}
           label={t(isSearching ? 'records.transactions.closeSearch' : 'common.search')}
           onPress={() => setSearchText(isSearching ? undefined : '')}
         />
-      </Row>
+        <DateRangeChip value={selection} today={today} onChange={setSelection} />
+        <Chip
+          role="button"
+          isSelected={kind !== 'all'}
+          label={getKindLabel(kind)}
+          trailingIcon="chevron-down"
+          onPress={() => setIsKindSheetOpen(true)}
+        />
+      </ChipRow>
       {isSearching && (
         <View style={styles.search}>
           <SearchField
@@ -106,6 +101,5 @@ export function FilterBar({controls}: {controls: ListControls}) {
 
 const styles = StyleSheet.create({
   bar: {paddingBottom: 4},
-  chipLine: {paddingRight: SCREEN_MARGIN},
   search: {paddingHorizontal: SCREEN_MARGIN},
 });

@@ -41,7 +41,7 @@ export const SaleRow = memo(function SaleRowContent({entry, method}: SaleRowProp
     <Touchable onPress={() => navigate('SaleDetail', {saleId: entry.id})} style={styles.row}>
       <SaleIcon entry={entry} size={isNarrow ? 36 : 44} />
       <Column flex={1} gap={2}>
-        <Row isWrapping justify="space-between" style={styles.line}>
+        <Row isWrapping gap={0} justify="space-between" style={styles.line}>
           <AppText variant="bodyStrong">
             {t('common.orderNumber', {number: formatOrderNumber(entry)})}
           </AppText>
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
-  line: {rowGap: 0},
+  line: {columnGap: 12},
   voided: {textDecorationLine: 'line-through'},
 });

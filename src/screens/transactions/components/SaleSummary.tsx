@@ -72,7 +72,7 @@ function VoidFacts({deletion, refund}: {deletion: Deletion; refund: number}) {
         value={formatDateTime(deletion.at, deletion.utcOffsetMinutes)}
       />
       <ValueRow label={t('common.reason')} value={deletion.reason} />
-      <ValueRow label={t('records.void.refund')} value={formatMoney(refund)} color="danger" />
+      <ValueRow label={t('records.void.refund')} value={formatMoney(refund)} />
     </>
   );
 }

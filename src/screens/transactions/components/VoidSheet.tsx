@@ -56,7 +56,7 @@ export function VoidSheet({isOpen, details, onClose}: VoidSheetProps) {
           isTotal
           label={t('records.void.refund')}
           value={formatMoney(refund.total)}
-          color="danger"
+          color={refund.total > 0 ? 'danger' : 'text'}
         />
         {otherRefund > 0 && refund.cash > 0 && (
           <ValueRow label={t('common.methods.cash')} value={formatMoney(refund.cash)} />
