@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {expect, test} from '../harness/fixtures';
 import {getPastDate, payOrderOnBothDevices} from '../harness/sales';
 
@@ -12,6 +14,15 @@ test('a new store', async ({device, capture}) => {
   await capture('transactions-empty');
   await device.navigate('DeletionHistory');
   await capture('deletions-empty');
+  await device.press('Back');
+  await device.setOffline(true);
+  await device.navigate('DeletionHistory');
+  await capture('deletions-offline');
+  await device.navigate('SaleDetail', {saleId: randomUUID()});
+  await capture('sale-offline');
+  await device.setSwitches({isStorageBroken: true});
+  await device.navigate('Home');
+  await capture('home-error');
 });
 
 test('home', async ({device, capture}) => {

@@ -29,6 +29,14 @@ test('shows the lines, the payment and who sold it', async () => {
   expect(screen.getByText('Sri')).toBeVisible();
 });
 
+test("an open debt leads to the customer's receivables", async () => {
+  await openNewSale({method: 'receivable', customerName: 'Budi'});
+
+  await press('Budi still owes Rp40.000');
+
+  expect(app.routeName).toBe('CustomerDebts');
+});
+
 test('a reprint is marked as a copy', async () => {
   await openNewSale();
 

@@ -6,10 +6,18 @@ import type {SaleDetails} from '../../../features/sales/voidSale';
 import {useMoney} from '../../../hooks/useMoney';
 import {getBalance} from '../../../models/receivable';
 import type {Transaction} from '../../../models/types';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useCanOpen} from '../../../navigation/useCanOpen';
 
 export function SalePayments({details: {sale, receivable}}: {details: SaleDetails}) {
   const {t} = useTranslation();
   const {formatMoney} = useMoney();
+  const {navigate} = useAppNavigation();
+  const canOpen = useCanOpen();
+  const openDebts =
+    receivable?.status === 'open' && canOpen('CustomerDebts')
+      ? () => navigate('CustomerDebts', {customerName: receivable.customerName})
+      : undefined;
 
   function describeTransaction({amount, cashReceived = amount, customerName: name}: Transaction) {
     if (name && receivable) {
@@ -35,6 +43,8 @@ export function SalePayments({details: {sale, receivable}}: {details: SaleDetail
           {...PAYMENT_METHOD_ICONS[transaction.method]}
           title={t(`common.methods.${transaction.method}`)}
           subtitle={describeTransaction(transaction)}
+          onPress={transaction.method === 'receivable' ? openDebts : undefined}
+          hasChevron={transaction.method === 'receivable' && openDebts !== undefined}
           trailing={
             <AppText variant="bodyStrong" style={styles.amount}>
               {formatMoney(transaction.amount)}
