@@ -197,5 +197,5 @@ test('shares the receipt as a PDF', async () => {
   await press('Share as PDF');
 
   expect(app.services.pdfRenderer.renderedHtml).toEqual([expect.stringContaining('Noodles')]);
-  expect(app.services.shareSheet.getState()).toHaveLength(1);
+  expect(app.services.shareSheet.getState().files).toHaveLength(1);
 });
