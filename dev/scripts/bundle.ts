@@ -46,7 +46,15 @@ function buildBundle(platform: Platform): string {
 /** Returns the size of the bytecode. */
 function compileBundle(bundlePath: string): number {
   const hermescPath = HERMESC_PATHS[process.platform] ?? 'linux64-bin/hermesc';
-  const hermescArgs = ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath];
+  const hermescArgs = [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-output-source-map',
+    '-out',
+    `${bundlePath}.hbc`,
+    bundlePath,
+  ];
   execFileSync(path.join('node_modules/hermes-compiler/hermesc', hermescPath), hermescArgs);
   return statSync(`${bundlePath}.hbc`).size;
 }

@@ -21,6 +21,8 @@ test('printer settings', async ({device, capture}) => {
   await device.press('Print automatically', 'switch');
   await capture('settings');
   await device.press('Test print');
+  await device.dispatch('addProduct', {name: 'Iced Tea'});
+  await device.navigate('Cashier');
   await capture('failure');
 });
 

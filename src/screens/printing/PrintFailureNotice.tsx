@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {AppText, Button, Card, Column, IconButton, IconSquare, Row} from '../../components';
+import {AppText, Button, Card, Column, Icon, IconButton, Row} from '../../components';
 import {useStyles} from '../../context/ThemeContext';
 import {usePrinting, usePrintService, usePrintState} from '../../hooks/usePrinting';
 import {type Colors, SCREEN_MARGIN, SHADOWS} from '../../theme';
 
-/** Floats over any screen. It is not a sheet, which would hold up the next sale. */
+/** Floats over any screen. It ends above the product grid, so the next sale can go on. */
 export function PrintFailureNotice() {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
@@ -31,19 +31,18 @@ export function PrintFailureNotice() {
   }
 
   return (
-    <View style={[styles.overlay, {top: insets.top + 6}]}>
+    <View style={[styles.overlay, {top: insets.top}]}>
       <Card style={styles.card}>
-        <Row gap={10} align="flex-start">
-          <IconSquare icon="printer-alert" tone="danger" />
-          <Column accessible role="alert" aria-live="polite" flex={1} gap={1}>
-            <AppText variant="bodyStrong">
+        <Row accessible role="alert" aria-live="polite" gap={8}>
+          <Icon name="printer-alert" color="danger" />
+          <Column flex={1}>
+            <AppText variant="bodyStrong" numberOfLines={1}>
               {t('printing.failure.title', {name: receipt.name})}
             </AppText>
             <AppText variant="secondary">{t(`printing.failure.${cause}`)}</AppText>
           </Column>
-          <IconButton icon="close" label={t('common.close')} onPress={dismissFailure} />
         </Row>
-        <Row gap={8} align="stretch">
+        <Row gap={8}>
           <Button
             flex={1}
             size="small"
@@ -57,6 +56,7 @@ export function PrintFailureNotice() {
             label={t('printing.failure.printAgain')}
             onPress={() => resolveFailure(print)}
           />
+          <IconButton icon="close" label={t('common.close')} onPress={dismissFailure} />
         </Row>
       </Card>
     </View>
@@ -75,8 +75,8 @@ const createStyles = (colors: Colors) =>
     card: {
       width: '100%',
       maxWidth: 448,
-      gap: 10,
-      padding: 12,
+      gap: 6,
+      padding: 8,
       borderColor: colors.danger,
       boxShadow: SHADOWS.floating,
     },
