@@ -8,7 +8,7 @@ import {useStyles} from '../../context/ThemeContext';
 import {usePrinting, usePrintService, usePrintState} from '../../hooks/usePrinting';
 import {type Colors, SCREEN_MARGIN, SHADOWS} from '../../theme';
 
-/** Floats over any screen. It ends above the product grid, so the next sale can go on. */
+/** Floats over any screen. Its height must leave the first row of product tiles tappable. */
 export function PrintFailureNotice() {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
