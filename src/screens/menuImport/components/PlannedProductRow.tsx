@@ -32,7 +32,6 @@ export function PlannedProductRow({planned}: {planned: PlannedProduct}) {
   const values = [
     formatMoney(price) + (isMeasured(unitLabel) ? `/${unitLabel}` : ''),
     cost !== undefined && t('menuImport.review.cost', {cost: formatMoney(cost)}),
-    variants.length > 0 && t('menuImport.review.variantCount', {count: variants.length}),
     Object.keys(stockCounts).length > 0 &&
       formatQuantity(
         sumBy(Object.values(stockCounts), count => count),
@@ -48,6 +47,13 @@ export function PlannedProductRow({planned}: {planned: PlannedProduct}) {
       subtitle={
         <Column gap={2}>
           {summary.length > 0 && <AppText variant="secondary">{summary.join(' · ')}</AppText>}
+          {changes.length === 0 && variants.length > 0 && (
+            <AppText variant="secondary" numberOfLines={3}>
+              {variants
+                .map(({name, priceDelta}) => `${name} ${formatMoney(price + priceDelta)}`)
+                .join(' · ')}
+            </AppText>
+          )}
           {changes.map(change => (
             <AppText key={formatLabel(change)} variant="secondary">
               {`${formatLabel(change)}: ${formatValue(change.field, change.before)} → `}

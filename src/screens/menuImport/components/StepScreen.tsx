@@ -21,7 +21,7 @@ export function StepScreen({
   return (
     <Screen
       {...screenProps}
-      header={<StackHeader title={t('menuImport.title')} subtitle={menuTitle} onBack={onBack} />}
+      header={<StackHeader title={t('menuImport.title')} subtitle={menuTitle} />}
     />
   );
 }
