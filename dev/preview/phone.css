@@ -32,6 +32,12 @@ body,
   scrollbar-width: none;
 }
 
+/* A covered screen keeps its size, as on a phone. Rows of no height make a list render them all. */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Fields draw their own focus ring. */
 input,
 textarea {
