@@ -5,7 +5,12 @@ export async function choosePhoto(device: Device): Promise<void> {
   const dataUrl = await device.page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), {width: 1200, height: 900});
     const context = canvas.getContext('2d');
-    const circles = [['#7C4A21', 900], ['#FFFFFF', 390], ['#F2B84B', 290], ['#3F8F3A', 70]] as const;
+    const circles = [
+      ['#7C4A21', 900],
+      ['#FFFFFF', 390],
+      ['#F2B84B', 290],
+      ['#3F8F3A', 70],
+    ] as const;
     for (const [color, radius] of circles) {
       if (context) {
         context.fillStyle = color;

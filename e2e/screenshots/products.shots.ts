@@ -1,5 +1,6 @@
 import {expect, test, type Device} from '../harness/fixtures';
 import {choosePhoto} from '../harness/photo';
+import {swipeLeft} from '../harness/swipe';
 
 const LONG_NAME = 'Nasi Goreng Kambing Spesial Telur Dadar dengan Kerupuk Udang dan Acar Timun Sega';
 
@@ -19,10 +20,7 @@ test('products list', async ({device, capture}) => {
   await device.press('Cancel');
   await device.press('Close');
 
-  await device.page.mouse.move(300, 300);
-  await device.page.mouse.down();
-  await device.page.mouse.move(40, 300, {steps: 12});
-  await device.page.mouse.up();
+  await swipeLeft(device.getButton(/Ayam Geprek Rp/));
   await capture('list-swiped');
 
   await device.press(/^Low stock/, 'radio');

@@ -1,7 +1,13 @@
 import {calculateProfit, createProductDraft, validateProduct} from './product';
 
-const createDraft = (fields = {}) => createProductDraft({id: 'tea', name: 'Tea', price: 5000, ...fields});
-const createVariant = (priceDelta = 0) => ({id: 'variant', name: 'Small', priceDelta, tracksStock: false});
+const createDraft = (fields = {}) =>
+  createProductDraft({id: 'tea', name: 'Tea', price: 5000, ...fields});
+const createVariant = (priceDelta = 0) => ({
+  id: 'variant',
+  name: 'Small',
+  priceDelta,
+  tracksStock: false,
+});
 
 test.each([
   [5000, 1500, {amount: 3500, percent: 70}],

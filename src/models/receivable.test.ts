@@ -1,7 +1,21 @@
-import {allocateRepayment, getAmountOwedBack, getBalance, isOverdue, sortLatestClosedFirst} from './receivable';
+import {
+  allocateRepayment,
+  getAmountOwedBack,
+  getBalance,
+  isOverdue,
+  sortLatestClosedFirst,
+} from './receivable';
 
 function createDebt(fields = {}) {
-  return {id: 'debt', number: 1, amount: 30_000, paid: 0, status: 'open', createdAt: '2027-01-05T05:00:00Z', ...fields};
+  return {
+    id: 'debt',
+    number: 1,
+    amount: 30_000,
+    paid: 0,
+    status: 'open',
+    createdAt: '2027-01-05T05:00:00Z',
+    ...fields,
+  };
 }
 
 test.each([

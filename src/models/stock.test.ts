@@ -2,7 +2,14 @@ import {createProductDraft} from './product';
 import {calculateAdjustmentDelta, getStockStatus, getTotalStock} from './stock';
 
 function createProduct(fields = {}) {
-  return createProductDraft({id: 'tea', name: 'Tea', price: 5000, tracksStock: true, lowStockThousandths: 3000, ...fields});
+  return createProductDraft({
+    id: 'tea',
+    name: 'Tea',
+    price: 5000,
+    tracksStock: true,
+    lowStockThousandths: 3000,
+    ...fields,
+  });
 }
 
 const large = {id: 'large', name: 'Large', priceDelta: 2000, tracksStock: true};

@@ -27,7 +27,9 @@ test('keeps a product and its stock across a restart', async () => {
 });
 
 test('refuses the product past the limit of 2,000', async () => {
-  const inputs = createRange(0, MAX_PRODUCT_COUNT).map(index => ({product: createProductDraft({id: `product-${index}`, name: 'Tea', price: 1})}));
+  const inputs = createRange(0, MAX_PRODUCT_COUNT).map(index => ({
+    product: createProductDraft({id: `product-${index}`, name: 'Tea', price: 1}),
+  }));
   await device.dispatch(saveProducts(inputs));
 
   await expect(device.dispatch(addProduct())).rejects.toMatchObject({code: 'productLimit'});
@@ -36,7 +38,9 @@ test('refuses the product past the limit of 2,000', async () => {
 test('a stock count needs canEditStock as well', async () => {
   await device.dispatch(actWithPermissions('canEditProducts'));
 
-  await expect(device.dispatch(addProduct({stock: 10}))).rejects.toMatchObject({code: 'notPermitted'});
+  await expect(device.dispatch(addProduct({stock: 10}))).rejects.toMatchObject({
+    code: 'notPermitted',
+  });
   expect(selectProducts(device.state)).toEqual([]);
 });
 
@@ -44,14 +48,18 @@ test('canEditStock does not allow a product edit', async () => {
   const productId = await device.dispatch(addProduct());
   await device.dispatch(actWithPermissions('canEditStock'));
 
-  await expect(device.dispatch(setProductSoldOut(productId, true))).rejects.toMatchObject({code: 'notPermitted'});
+  await expect(device.dispatch(setProductSoldOut(productId, true))).rejects.toMatchObject({
+    code: 'notPermitted',
+  });
 });
 
 test('canEditProducts does not allow a stock adjustment', async () => {
   const productId = await device.dispatch(addProduct({stock: 10}));
   await device.dispatch(actWithPermissions('canEditProducts'));
 
-  await expect(device.dispatch(adjustStock({productId, deltaThousandths: 1000, reason: 'restock'}))).rejects.toMatchObject({code: 'notPermitted'});
+  await expect(
+    device.dispatch(adjustStock({productId, deltaThousandths: 1000, reason: 'restock'})),
+  ).rejects.toMatchObject({code: 'notPermitted'});
 });
 
 test('refuses to adjust a variant that no longer exists', async () => {
@@ -67,5 +75,9 @@ test('a deletion writes a log entry with its reason', async () => {
   await device.dispatch(deleteProduct(productId, 'Out of season'));
 
   const [log] = await deletionLogs.find(device.createBatch(), [productId]);
-  expect(log).toMatchObject({entity: 'product', title: 'Iced Tea', deletion: {reason: 'Out of season'}});
+  expect(log).toMatchObject({
+    entity: 'product',
+    title: 'Iced Tea',
+    deletion: {reason: 'Out of season'},
+  });
 });

@@ -1,6 +1,7 @@
 import type {Receivable, Schemas} from '../../models/types';
 import {closedReceivables} from '../../storage/collections';
 import {api} from '../api';
+import {CURSOR_PAGING} from '../cursorPaging';
 
 export const {useListStoredClosedReceivablesQuery, useListOlderClosedReceivablesInfiniteQuery} =
   api.injectEndpoints({
@@ -12,7 +13,7 @@ export const {useListStoredClosedReceivablesQuery, useListOlderClosedReceivables
       }),
       /** Pages those that were closed up to the given date, from the server. */
       listOlderClosedReceivables: build.infiniteQuery<Schemas['ReceivablePage'], string, string>({
-        infiniteQueryOptions: {initialPageParam: '', getNextPageParam: page => page.nextCursor},
+        infiniteQueryOptions: CURSOR_PAGING,
         query: ({queryArg: to, pageParam}) => ({
           url: '/receivables',
           params: {to, cursor: pageParam || undefined},

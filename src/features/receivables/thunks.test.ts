@@ -11,13 +11,16 @@ let receivableIds;
 beforeEach(async () => {
   device = await startOfflineDevice();
   const productId = await device.dispatch(addProduct({price: 30_000}));
-  const sale = await device.dispatch(sellProduct(productId, 1, {method: 'receivable', customerName: 'Budi'}));
+  const sale = await device.dispatch(
+    sellProduct(productId, 1, {method: 'receivable', customerName: 'Budi'}),
+  );
   receivableIds = [sale.id];
 });
 
 afterEach(() => device.runtime.stop());
 
-const repay = (amount, method = 'cash') => device.dispatch(recordRepayment({receivableIds, amount, method}));
+const repay = (amount, method = 'cash') =>
+  device.dispatch(recordRepayment({receivableIds, amount, method}));
 
 test.each([0, 30_001])('refuses a repayment of %i on a balance of 30,000', async amount => {
   await expect(repay(amount)).rejects.toMatchObject({code: 'exceedsBalance'});

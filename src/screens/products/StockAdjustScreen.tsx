@@ -15,6 +15,7 @@ import {
   IconButton,
   Keypad,
   OptionTile,
+  ProductThumbnail,
   Row,
   Screen,
   showToast,
@@ -132,6 +133,7 @@ function StockAdjustForm({product}: {product: Product}) {
         </ChipRow>
       )}
       <Card style={[styles.display, isShort && styles.compactDisplay]}>
+        {!isShort && <ProductThumbnail product={product} size={56} style={styles.thumbnail} />}
         <Column aria-live="polite">
           {!isShort && (
             <AppText variant="label" align="center">
@@ -173,5 +175,6 @@ export function StockAdjustScreen() {
 const styles = StyleSheet.create({
   compactContent: {gap: 8, paddingTop: 0, paddingBottom: 0},
   display: {flexGrow: 1, justifyContent: 'center', gap: 8},
+  thumbnail: {alignSelf: 'center', marginBottom: 4},
   compactDisplay: {gap: 0, paddingVertical: 6},
 });

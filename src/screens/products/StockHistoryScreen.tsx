@@ -24,7 +24,7 @@ import {PagingFooter} from '../../components/PagingFooter';
 import {selectStockLevels} from '../../features/stock/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useMoney} from '../../hooks/useMoney';
-import {isOfflineError} from '../../i18n/translateError';
+import {useServerPaging} from '../../hooks/useServerPaging';
 import type {Product} from '../../models/types';
 import {useAppNavigation, useRouteParams} from '../../navigation/useAppNavigation';
 import {useCanOpen} from '../../navigation/useCanOpen';
@@ -68,17 +68,17 @@ function StockHistory({product}: {product: Product}) {
   const {navigate} = useAppNavigation();
   const canOpen = useCanOpen();
   const {query, movements = [], totalStock, hasWaitingRows} = useStockMovements(product);
-  const {error, isFetching, hasNextPage, fetchNextPage, refetch} = query;
+  const paging = useServerPaging(query);
 
   function renderEmptyState() {
-    if (isFetching) {
+    if (paging.status === 'loading') {
       return <SkeletonList />;
     }
-    if (isOfflineError(error)) {
-      return <OfflineState message={t('products.history.offline')} onRetry={refetch} />;
+    if (paging.status === 'offline') {
+      return <OfflineState message={t('products.history.offline')} onRetry={paging.retry} />;
     }
-    return error ? (
-      <ErrorState onRetry={refetch} />
+    return paging.status === 'failed' ? (
+      <ErrorState onRetry={paging.retry} />
     ) : (
       <EmptyState
         icon="history"
@@ -106,7 +106,8 @@ function StockHistory({product}: {product: Product}) {
         keyExtractor={movement => movement.id}
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.list}
-        onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
+        onEndReached={paging.loadMore}
+        ListFooterComponentStyle={styles.footer}
         ListHeaderComponent={
           <Column gap={12} style={styles.header}>
             <StockSummary product={product} totalStock={totalStock} />
@@ -116,7 +117,11 @@ function StockHistory({product}: {product: Product}) {
           </Column>
         }
         ListEmptyComponent={renderEmptyState()}
-        ListFooterComponent={movements.length > 0 ? <PagingFooter query={query} /> : null}
+        ListFooterComponent={
+          movements.length > 0 ? (
+            <PagingFooter paging={paging} offlineMessage={t('products.history.incomplete')} />
+          ) : null
+        }
         renderItem={({item, index}) => (
           <GroupItem isFirst={index === 0} isLast={index === movements.length - 1}>
             <MovementRow movement={item} product={product} />
@@ -141,5 +146,6 @@ export function StockHistoryScreen() {
 
 const styles = StyleSheet.create({
   list: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN},
+  footer: {paddingTop: 12},
   header: {paddingTop: 4, paddingBottom: 12},
 });

@@ -7,7 +7,12 @@ import {selectCategories, selectProducts} from '../../features/catalog/selectors
 
 async function openCategories() {
   const app = await startTestApp();
-  await app.dispatch(saveCategories([{id: 'meals', name: 'Meals'}, {id: 'drinks', name: 'Drinks'}]));
+  await app.dispatch(
+    saveCategories([
+      {id: 'meals', name: 'Meals'},
+      {id: 'drinks', name: 'Drinks'},
+    ]),
+  );
   await app.dispatch(addProduct({categoryId: 'drinks'}));
   await app.render('Categories');
   return app;

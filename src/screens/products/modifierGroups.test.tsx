@@ -22,7 +22,14 @@ test('saves a group with priced and free options', async () => {
   await press('Save group');
 
   expect(selectModifierGroups(app.state)).toMatchObject([
-    {name: 'Toppings', allowsMultiple: true, options: [{name: 'Egg', price: 3000}, {name: 'Shallots', price: 0}]},
+    {
+      name: 'Toppings',
+      allowsMultiple: true,
+      options: [
+        {name: 'Egg', price: 3000},
+        {name: 'Shallots', price: 0},
+      ],
+    },
   ]);
 });
 

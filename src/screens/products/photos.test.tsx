@@ -17,7 +17,8 @@ async function openPhotoSheet(pickResult, fields = {}) {
   return app;
 }
 
-const listImageUris = () => screen.UNSAFE_queryAllByType(Image).map(image => image.props.source.uri);
+const listImageUris = () =>
+  screen.UNSAFE_queryAllByType(Image).map(image => image.props.source.uri);
 
 describe('choosing', () => {
   test('a picked photo is stored with the product', async () => {

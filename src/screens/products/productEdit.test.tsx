@@ -68,7 +68,14 @@ describe('a new product', () => {
 
   test('offers the chosen modifier groups', async () => {
     const app = await openNewProduct();
-    await app.run(saveModifierGroup({id: 'sugar', name: 'Sugar', allowsMultiple: false, options: [{id: 'less', name: 'Less', price: 0}]}));
+    await app.run(
+      saveModifierGroup({
+        id: 'sugar',
+        name: 'Sugar',
+        allowsMultiple: false,
+        options: [{id: 'less', name: 'Less', price: 0}],
+      }),
+    );
     await press('Sugar', 'checkbox');
 
     await press('Save product');
@@ -203,7 +210,10 @@ describe('a stored product', () => {
     await press('Save product');
 
     const [original, copy] = selectProducts(app.state);
-    expect(copy).toMatchObject({name: 'Iced Tea (copy)', variants: [{name: 'Large', priceDelta: 2000}]});
+    expect(copy).toMatchObject({
+      name: 'Iced Tea (copy)',
+      variants: [{name: 'Large', priceDelta: 2000}],
+    });
     expect(copy.variants[0].id).not.toBe('large');
     expect(app.state.stock.levels).toEqual({[original.id]: 10_000});
   });
@@ -211,7 +221,9 @@ describe('a stored product', () => {
   test('is saved under a new id after another phone deleted it', async () => {
     const {app, productId} = await openStoredProduct();
     await fill('Price', '6000');
-    await app.run(receiveChanges({products: [{...getFirstProduct(app), deletedAt: '2027-01-10T05:00:00Z'}]}));
+    await app.run(
+      receiveChanges({products: [{...getFirstProduct(app), deletedAt: '2027-01-10T05:00:00Z'}]}),
+    );
     expect(screen.getByText(/deleted on another phone/)).toBeVisible();
 
     await press('Save product');

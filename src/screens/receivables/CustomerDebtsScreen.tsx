@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {Button, Column, IconButton, Screen, SectionLabel, StackHeader} from '../../components';
+import {PagingFooter} from '../../components/PagingFooter';
 import {useServices} from '../../context/ServicesContext';
 import {selectCustomerDebt} from '../../features/receivables/selectors';
 import {useAppSelector} from '../../hooks/redux';
@@ -14,7 +15,6 @@ import {toNameKey} from '../../models/text';
 import {useAppNavigation, useRouteParams} from '../../navigation/useAppNavigation';
 import {BalanceCard} from './components/BalanceCard';
 import {DebtCard} from './components/DebtCard';
-import {OlderReceivablesFooter} from './components/OlderReceivablesFooter';
 import {SHARED_LIST_PROPS} from './receivableList';
 import {useClosedReceivables} from './useClosedReceivables';
 import {useReceivableText} from './useReceivableText';
@@ -87,7 +87,9 @@ export function CustomerDebtsScreen() {
             />
           </Column>
         }
-        ListFooterComponent={<OlderReceivablesFooter closed={closed} />}
+        ListFooterComponent={
+          <PagingFooter paging={closed.paging} offlineMessage={closed.offlineMessage} />
+        }
         renderItem={({item, index}) => (
           <Column style={styles.item}>
             {(index === 0 || index === openCount) && (

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {
   AmountText,
   AppText,
+  Avatar,
   Badge,
   Button,
   Card,
@@ -128,6 +129,11 @@ export function RepaymentScreen() {
         </>
       }>
       <Card style={[styles.display, isShort && styles.compactDisplay]}>
+        {!isShort && (
+          <Column align="center">
+            <Avatar name={customerName} size={52} />
+          </Column>
+        )}
         <Column aria-live="polite">
           {!isShort && (
             <AppText variant="label" align="center">

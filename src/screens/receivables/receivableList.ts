@@ -13,6 +13,7 @@ export interface ReceivableListProps {
 /** The `FlashList` props that every list of debts uses. */
 export const SHARED_LIST_PROPS = {
   keyboardShouldPersistTaps: 'handled',
+  ListFooterComponentStyle: {paddingTop: 12},
   maintainVisibleContentPosition: {disabled: true},
   contentContainerStyle: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN},
 } as const;

@@ -1,13 +1,16 @@
-import {useEffect, useMemo} from 'react';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {selectStoredDates, selectWindowStartDate} from '../../features/days/selectors';
 import {
   useListOlderClosedReceivablesInfiniteQuery,
   useListStoredClosedReceivablesQuery,
 } from '../../features/receivables/closedQueries';
-import {selectIsOffline} from '../../features/sync/selectors';
 import {useAppSelector} from '../../hooks/redux';
+import {useServerPaging} from '../../hooks/useServerPaging';
+import {useDateFormat} from '../../i18n/useDateFormat';
 import {shiftDate} from '../../models/businessDate';
+import {mergeRecords} from '../../models/dayListItems';
 import {sortLatestClosedFirst} from '../../models/receivable';
 
 /** Reads the paid and voided debts of the days that the phone holds. */
@@ -17,32 +20,24 @@ export function useStoredClosedReceivables() {
 
 /** Returns the paid and voided debts, latest first: the phone's own, then the server's older pages. */
 export function useClosedReceivables() {
+  const {t} = useTranslation();
+  const {formatDate} = useDateFormat();
   const windowStartDate = useAppSelector(selectWindowStartDate);
-  const isOffline = useAppSelector(selectIsOffline);
   const storedQuery = useStoredClosedReceivables();
   const olderQuery = useListOlderClosedReceivablesInfiniteQuery(shiftDate(windowStartDate, -1));
+  const paging = useServerPaging(olderQuery);
   const {data: storedReceivables} = storedQuery;
-  const {data: olderData, refetch} = olderQuery;
-  const canLoadFirstPage = !isOffline && olderData === undefined;
-
-  // A request that is already running is not repeated.
-  useEffect(() => {
-    if (canLoadFirstPage) {
-      void refetch();
-    }
-  }, [canLoadFirstPage, refetch]);
+  const {data: olderData} = olderQuery;
 
   const receivables = useMemo(() => {
     const olderReceivables = olderData?.pages.flatMap(page => page.receivables) ?? [];
-    // The phone's copy is the newer one, as after a void of an old sale.
-    const receivablesById = new Map(
-      [...olderReceivables, ...(storedReceivables ?? [])].map(receivable => [
-        receivable.id,
-        receivable,
-      ]),
-    );
-    return sortLatestClosedFirst([...receivablesById.values()]);
+    return sortLatestClosedFirst(mergeRecords(storedReceivables ?? [], olderReceivables));
   }, [storedReceivables, olderData]);
 
-  return {receivables, storedQuery, olderQuery, windowStartDate};
+  return {
+    receivables,
+    storedQuery,
+    paging,
+    offlineMessage: t('receivables.olderOffline', {date: formatDate(windowStartDate)}),
+  };
 }

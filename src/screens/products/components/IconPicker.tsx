@@ -55,16 +55,15 @@ export function IconPicker({value, onChange}: IconPickerProps) {
       </Row>
       <SectionLabel label={t('products.appearance.icon')} />
       <Row isWrapping gap={0} role="radiogroup">
-        {PRODUCT_ICONS.map((icon, index) => {
+        {PRODUCT_ICONS.map(icon => {
           const isSelected = icon === value.icon;
-          const {foreground, background} = isSelected
-            ? selectedTint
-            : {foreground: colors.textSecondary, background: colors.surfaceRaised};
+          const {foreground} = selectedTint;
+          const background = isSelected ? selectedTint.background : colors.surfaceRaised;
           return (
             <Touchable
               key={icon}
               role="radio"
-              aria-label={t('products.appearance.iconOption', {number: index + 1})}
+              aria-label={t(`products.appearance.icons.${icon}`, icon)}
               aria-checked={isSelected}
               onPress={() => onChange({...value, icon})}
               style={styles.cell}>

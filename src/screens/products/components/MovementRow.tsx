@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {AppText, ListRow} from '../../../components';
-import {selectEmployeesById} from '../../../features/staff/selectors';
-import {useAppSelector} from '../../../hooks/redux';
+import {useEmployeeName} from '../../../hooks/useEmployeeName';
 import {useMoney} from '../../../hooks/useMoney';
 import {useDateFormat} from '../../../i18n/useDateFormat';
 import type {Product, StockMovement} from '../../../models/types';
@@ -16,9 +15,7 @@ export function MovementRow({movement, product}: {movement: StockMovement; produ
   const canOpen = useCanOpen();
   const {formatQuantity} = useMoney();
   const {formatDateTime} = useDateFormat();
-  const employeeName = useAppSelector(
-    state => selectEmployeesById(state)[movement.employeeId]?.name,
-  );
+  const employeeName = useEmployeeName(movement.employeeId);
   const {reason, deltaThousandths, saleId} = movement;
   const variantName = product.variants.find(variant => variant.id === movement.variantId)?.name;
   const isIncrease = deltaThousandths > 0;
@@ -27,7 +24,7 @@ export function MovementRow({movement, product}: {movement: StockMovement; produ
     <ListRow
       {...MOVEMENT_REASON_ICONS[reason]}
       title={[t(`products.stock.reasons.${reason}`), variantName].filter(Boolean).join(' · ')}
-      subtitle={[formatDateTime(movement.at), employeeName].filter(Boolean).join(' · ')}
+      subtitle={`${formatDateTime(movement.at)} · ${employeeName}`}
       trailing={
         <AppText variant="bodyStrong" color={isIncrease ? 'success' : 'text'}>
           {`${isIncrease ? '+' : '−'}${formatQuantity(Math.abs(deltaThousandths), product.unitLabel)}`}

@@ -19,6 +19,9 @@ export function ProductFilterChips({filter, onChange}: ProductFilterChipsProps) 
   const isLowStock = filter.kind === 'lowStock';
   const isSoldOut = filter.kind === 'soldOut';
 
+  if (filter.kind === 'all' && categories.length + lowStockCount + soldOutCount === 0) {
+    return null;
+  }
   return (
     <ChipRow isInset>
       <Chip

@@ -18,6 +18,7 @@ interface ProductListProps extends ProductRowHandlers {
 /** One grouped card on a phone, and two columns of cards on a tablet. */
 export function ProductList({products, emptyState, ...handlers}: ProductListProps) {
   const {isTablet} = useLayout();
+  const columnCount = isTablet ? 2 : 1;
   if (products.length === 0) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
@@ -27,8 +28,10 @@ export function ProductList({products, emptyState, ...handlers}: ProductListProp
   }
   return (
     <FlashList
+      // A list that changes its column count in place keeps the old row heights.
+      key={columnCount}
       data={products}
-      numColumns={isTablet ? 2 : 1}
+      numColumns={columnCount}
       keyExtractor={product => product.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -52,6 +52,7 @@ export function StockSection({form: {control}, productId, storedProduct}: StockS
               name="lowStock"
               flex={1}
               label={t('products.stock.warnAt')}
+              hint={tracksStock ? undefined : t('products.stock.variantsOnly')}
               placeholder="0"
               unitLabel={unitLabel}
             />

@@ -9,24 +9,22 @@ import {
   NoResultsState,
   SkeletonList,
 } from '../../../components';
+import {PagingFooter} from '../../../components/PagingFooter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {filterByCustomer, SHARED_LIST_PROPS, type ReceivableListProps} from '../receivableList';
 import {useClosedReceivables} from '../useClosedReceivables';
 import {useReceivableText} from '../useReceivableText';
 import {ClosedReceivableRow} from './ClosedReceivableRow';
-import {OlderReceivablesFooter} from './OlderReceivablesFooter';
 
 export function ClosedReceivableList({header, today, search, onClearSearch}: ReceivableListProps) {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const {formatShortDate, formatOrderTitle} = useReceivableText(today);
   const closed = useClosedReceivables();
-  const {storedQuery, olderQuery} = closed;
+  const {storedQuery, paging, offlineMessage} = closed;
   const receivables = storedQuery.isError ? [] : filterByCustomer(closed.receivables, search);
-  const isLoading = storedQuery.isLoading || (olderQuery.isLoading && receivables.length === 0);
-  // A search that matches little would otherwise page through the whole history by itself.
-  const isPagingOnScroll =
-    search === '' && olderQuery.hasNextPage && !olderQuery.isFetching && !olderQuery.isError;
+  const isLoading =
+    storedQuery.isLoading || (paging.status === 'loading' && receivables.length === 0);
 
   function renderEmptyState() {
     if (isLoading) {
@@ -51,10 +49,13 @@ export function ClosedReceivableList({header, today, search, onClearSearch}: Rec
       {...SHARED_LIST_PROPS}
       data={receivables}
       keyExtractor={receivable => receivable.id}
-      onEndReached={() => isPagingOnScroll && olderQuery.fetchNextPage()}
+      // A search that matches little would otherwise page through the whole history by itself.
+      onEndReached={search === '' ? paging.loadMore : undefined}
       ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={isLoading ? null : <OlderReceivablesFooter closed={closed} />}
+      ListFooterComponent={
+        isLoading ? null : <PagingFooter paging={paging} offlineMessage={offlineMessage} />
+      }
       renderItem={({item, index}) => (
         <GroupItem isFirst={index === 0} isLast={index === receivables.length - 1}>
           <ClosedReceivableRow

@@ -12,8 +12,7 @@ import {
   Row,
 } from '../../../components';
 import {useStyles} from '../../../context/ThemeContext';
-import {selectEmployeesById} from '../../../features/staff/selectors';
-import {useAppSelector} from '../../../hooks/redux';
+import {useEmployeeName} from '../../../hooks/useEmployeeName';
 import {useMoney} from '../../../hooks/useMoney';
 import {useDateFormat} from '../../../i18n/useDateFormat';
 import {isOverdue} from '../../../models/receivable';
@@ -33,13 +32,13 @@ function RepaymentRow({
   const {t} = useTranslation();
   const {formatMoney} = useMoney();
   const {formatDateTime} = useDateFormat();
-  const employeeName = useAppSelector(state => selectEmployeesById(state)[employeeId]?.name);
+  const employeeName = useEmployeeName(employeeId);
   return (
     <Row gap={10}>
       <IconSquare {...PAYMENT_METHOD_ICONS[method]} size={34} />
       <Column flex={1}>
         <AppText variant="secondaryStrong">
-          {[t(`common.methods.${method}`), employeeName].filter(Boolean).join(' · ')}
+          {`${t(`common.methods.${method}`)} · ${employeeName}`}
         </AppText>
         <AppText variant="secondary">{formatDateTime(at, utcOffsetMinutes)}</AppText>
       </Column>
