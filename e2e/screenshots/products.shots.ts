@@ -125,3 +125,16 @@ test('stock', async ({device, capture}) => {
   await device.navigate('StockHistory', {productId: await findProductId(device, 'Es Jeruk')});
   await capture('history-offline');
 });
+
+test('Indonesian, with large text', async ({device, capture}) => {
+  await device.openSampleStall();
+  await device.setSwitches({isTextLarge: true});
+  await device.page.evaluate(() => window.awning.runtime.setPreferences({language: 'id'}));
+  await device.navigate('Products');
+  await capture('large-text-list');
+  await device.navigate('ProductEdit', {productId: await findProductId(device, 'Kerupuk'), isCopy: true});
+  await capture('large-text-copy');
+  await device.navigate('StockAdjust', {productId: await findProductId(device, 'Kerupuk')});
+  await device.press('Koreksi', 'radio');
+  await capture('large-text-adjust');
+});

@@ -52,3 +52,15 @@ test('new store', async ({device, capture}) => {
   await device.press('Record payment');
   await capture('payment-long-name');
 });
+
+test('Indonesian, with large text', async ({device, capture}) => {
+  await device.openSampleStall();
+  await device.setSwitches({isTextLarge: true});
+  await device.page.evaluate(() => window.awning.runtime.setPreferences({language: 'id'}));
+  await device.navigate('Receivables');
+  await capture('large-text-open');
+  await device.press(/Agus/);
+  await capture('large-text-customer');
+  await device.press('Catat pembayaran');
+  await capture('large-text-payment');
+});

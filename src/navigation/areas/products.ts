@@ -16,7 +16,8 @@ export type ProductsParams = {
   StockHistory: {productId: string};
   Categories: undefined;
   ModifierGroups: undefined;
-  ModifierGroupEdit: {groupId: string} | undefined;
+  /** `newGroupId` is the id to give a new group, for a caller that waits for it. */
+  ModifierGroupEdit: {groupId?: string; newGroupId?: string} | undefined;
 };
 
 const VIEW_PERMISSIONS: Permission[] = ['canEditProducts', 'canEditStock', 'canViewReports'];

@@ -33,7 +33,8 @@ export function ModifierGroupEditScreen() {
   const {random} = useServices();
   const {goBack} = useAppNavigation();
   const {runAction, isBusy} = useAction();
-  const groupId = useRouteParams<'ModifierGroupEdit'>()?.groupId;
+  const params = useRouteParams<'ModifierGroupEdit'>();
+  const groupId = params?.groupId;
   const group = useAppSelector(state => selectModifierGroupsById(state)[groupId ?? '']);
   const {
     form: {control, handleSubmit, formState},
@@ -44,7 +45,7 @@ export function ModifierGroupEditScreen() {
   const {guardSheet, allowLeaving} = useUnsavedChangesGuard(formState.isDirty);
   const [isDeleting, setIsDeleting] = useState(false);
   // A deletion is final, so a group that another phone deleted meanwhile needs a new id.
-  const [newGroupId] = useState(() => random.createUuid());
+  const [newGroupId] = useState(() => params?.newGroupId ?? random.createUuid());
 
   function leaveScreen() {
     allowLeaving();

@@ -5,7 +5,11 @@ import {actWithPermissions} from '../../../dev/testing/actWithPermissions';
 import {receiveChanges} from '../../../dev/testing/offlineDevice';
 import {fill, press, selectOption, startTestApp} from '../../../dev/testing/testApp';
 import {saveModifierGroup} from '../../features/catalog/modifierThunks';
-import {selectCategories, selectProducts} from '../../features/catalog/selectors';
+import {
+  selectCategories,
+  selectModifierGroups,
+  selectProducts,
+} from '../../features/catalog/selectors';
 
 async function openNewProduct(name = 'Iced Tea', price = '5000') {
   const app = await startTestApp();
@@ -81,6 +85,18 @@ describe('a new product', () => {
     await press('Save product');
 
     expect(getFirstProduct(app).modifierGroupIds).toEqual(['sugar']);
+  });
+
+  test('offers a modifier group that is created from the form', async () => {
+    const app = await openNewProduct();
+    await press('New modifier group');
+    await fill('Group name', 'Sugar');
+    await fill('Option 1', 'Less');
+    await press('Save group');
+
+    await press('Save product');
+
+    expect(getFirstProduct(app).modifierGroupIds).toEqual([selectModifierGroups(app.state)[0].id]);
   });
 
   test('"Save and add another" starts a separate product in the same unit', async () => {

@@ -1,8 +1,10 @@
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {Chip, Row, showToast} from '../../../components';
+import {useServices} from '../../../context/ServicesContext';
 import {selectModifierGroups} from '../../../features/catalog/selectors';
 import {useAppSelector} from '../../../hooks/redux';
 import {MAX_MODIFIER_GROUPS_PER_PRODUCT} from '../../../models/limits';
@@ -13,8 +15,12 @@ import {SectionCard} from './SectionCard';
 export function ModifierGroupsSection({form: {control}}: {form: ProductForm}) {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
+  const {random} = useServices();
   const groups = useAppSelector(selectModifierGroups);
   const {value: selectedIds, onChange} = useController({control, name: 'modifierGroupIds'}).field;
+
+  const [newGroupId, setNewGroupId] = useState('');
+  const isNewGroupSaved = groups.some(group => group.id === newGroupId);
 
   function toggleGroup(groupId: string) {
     if (selectedIds.includes(groupId)) {
@@ -26,11 +32,24 @@ export function ModifierGroupsSection({form: {control}}: {form: ProductForm}) {
     }
   }
 
+  function addGroup() {
+    const groupId = random.createUuid();
+    setNewGroupId(groupId);
+    navigate('ModifierGroupEdit', {newGroupId: groupId});
+  }
+
+  const selectNewGroup = useEffectEvent(() => toggleGroup(newGroupId));
+  useEffect(() => {
+    if (isNewGroupSaved) {
+      selectNewGroup();
+    }
+  }, [isNewGroupSaved]);
+
   return (
     <SectionCard
       title={t('products.modifiers.title')}
       addLabel={t('products.modifiers.newTitle')}
-      onAdd={() => navigate('ModifierGroupEdit')}
+      onAdd={addGroup}
       hint={groups.length === 0 ? t('products.modifiers.formHint') : undefined}>
       <Row isWrapping gap={8} style={styles.chips}>
         {groups.map(({id, name}) => {
