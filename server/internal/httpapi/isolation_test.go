@@ -81,3 +81,12 @@ func TestCancellingDeletionLeavesAnotherAccountPending(t *testing.T) {
 
 	sari.Get("/devices").RequireError(http.StatusUnauthorized, api.ErrorCodeDeletionPending)
 }
+
+func TestExportHasNoRowOfAnotherStore(t *testing.T) {
+	server := apitest.StartServer(t)
+	request := buildSampleRequests(createStoreFixture(server, sariEmail, "Soto Sari"))["exportTransactions"]
+
+	rows := readExportedRows(t, server.SignInWithStore(budiEmail).Get(request.path))
+
+	assert.Empty(t, rows)
+}
