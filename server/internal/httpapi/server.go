@@ -24,7 +24,7 @@ import (
 const (
 	maxBodyBytes = 5_000_000
 	// maxHeaderBytes is also the size of each connection's read buffer.
-	maxHeaderBytes = 8 * 1024
+	maxHeaderBytes = 4 * 1024
 	readTimeout    = time.Minute
 	writeTimeout   = 5 * time.Minute
 	idleTimeout    = 2 * time.Minute
@@ -73,6 +73,7 @@ func NewServer(dependencies Dependencies) (*Server, error) {
 		ReadTimeout:                  readTimeout,
 		WriteTimeout:                 writeTimeout,
 		IdleTimeout:                  idleTimeout,
+		ReduceMemoryUsage:            true, // Most connections are idle, and then hold no buffers.
 		CaseSensitive:                true,
 		StrictRouting:                true,
 		DisablePreParseMultipartForm: true,

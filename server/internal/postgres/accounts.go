@@ -48,7 +48,7 @@ func loadAccount(tx *gorm.DB, userID, deviceID uuid.UUID) (api.Account, error) {
 			devices.number AS device_number,
 			(SELECT max(number) FROM devices WHERE user_id = users.id) AS device_count
 		FROM users JOIN devices ON devices.user_id = users.id
-		WHERE users.id = ? AND devices.id = ?`, userID, deviceID).Scan(&row)
+		WHERE users.id = ? AND devices.id = ?`, userID, deviceID).Find(&row)
 	if result.Error != nil {
 		return api.Account{}, fmt.Errorf("load account: %w", result.Error)
 	}

@@ -72,6 +72,7 @@ func lockOrCreateUser(tx *gorm.DB, email string) (uuid.UUID, error) {
 }
 
 // GetSessionState runs on every authenticated request, so its usual path is one indexed query.
+// It uses Find, because GORM's Scan formats the statement for its logger on every call.
 func (repository *AccountRepository) GetSessionState(ctx context.Context, session pos.Session) (SessionState, error) {
 	orm := repository.database.orm.WithContext(ctx)
 	var row struct {
@@ -89,7 +90,7 @@ func (repository *AccountRepository) GetSessionState(ctx context.Context, sessio
 		FROM users
 		LEFT JOIN devices ON devices.user_id = users.id AND devices.id = ?
 		LEFT JOIN stores ON stores.owner_id = users.id
-		WHERE users.id = ?`, session.ID, session.DeviceID, session.UserID).Scan(&row)
+		WHERE users.id = ?`, session.ID, session.DeviceID, session.UserID).Find(&row)
 	err := result.Error
 	if err == nil && result.RowsAffected == 0 {
 		err = orm.Raw(`SELECT EXISTS (SELECT FROM account_tombstones WHERE user_id_hash = sha256(uuid_send(?)))`,
