@@ -20,8 +20,11 @@ test('a new store', async ({device, capture}) => {
   await capture('deletions-offline');
   await device.navigate('SaleDetail', {saleId: randomUUID()});
   await capture('sale-offline');
+  // The sale discards Home's cached figures, so that Home has to read them again.
+  await device.dispatch('sellProduct', await device.dispatch('addProduct'));
   await device.setSwitches({isStorageBroken: true});
   await device.navigate('Home');
+  await expect(device.getText('Something went wrong')).toBeVisible();
   await capture('home-error');
 });
 
