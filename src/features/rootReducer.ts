@@ -1,4 +1,5 @@
 import type {StateFromReducersMapObject} from '@reduxjs/toolkit';
+import {feedbackSlice} from './account/feedbackSlice';
 import {api} from './api';
 import {cartSlice} from './cart/cartSlice';
 import {categoriesReducer, modifierGroupsReducer, productsReducer} from './catalog/reducers';
@@ -38,6 +39,7 @@ export const persistedReducers = {
 
 export const transientReducers = {
   connection: connectionSlice.reducer,
+  feedback: feedbackSlice.reducer,
   photoUris: photoUrisSlice.reducer,
   [api.reducerPath]: api.reducer,
 };

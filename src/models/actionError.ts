@@ -18,6 +18,7 @@ export type ActionErrorCode =
   | 'orderTooLarge'
   | 'photoTooLarge'
   | 'employeeLimit'
+  | 'invalidPin'
   | 'ownerPinRequired'
   | 'positionInUse'
   | 'currencyLocked'

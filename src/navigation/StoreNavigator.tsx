@@ -11,10 +11,14 @@ import {useRejectionToast} from './useRejectionToast';
 
 const Stack = createNativeStackNavigator();
 
-/** The screens of an open store. While no employee is acting, only the employee switch exists. */
+/**
+ * The screens of an open store. A change of the acting employee drops every open screen, and while
+ * nobody is acting only the employee switch exists.
+ */
 export function StoreNavigator() {
   const permissions = useAppSelector(selectPermissions);
-  const hasActingEmployee = useAppSelector(state => selectActingEmployee(state) !== undefined);
+  const employeeId = useAppSelector(state => selectActingEmployee(state)?.id);
+  const hasActingEmployee = employeeId !== undefined;
   const permittedRoutes = useMemo(() => findPermittedRoutes(permissions), [permissions]);
   const screens = STACK_SCREENS.filter(({name}) => hasActingEmployee || name === 'EmployeeSwitch');
   useRejectionToast();
@@ -22,7 +26,7 @@ export function StoreNavigator() {
   return (
     <PermittedRoutesContext value={permittedRoutes}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        <Stack.Group navigationKey={hasActingEmployee ? 'acting' : 'switchedOut'}>
+        <Stack.Group navigationKey={employeeId ?? 'switchedOut'}>
           {hasActingEmployee && <Stack.Screen name="Main" component={MainNavigator} />}
           {screens.map(({name, component: Component}) => (
             <Stack.Screen key={name} name={name}>

@@ -1,3 +1,6 @@
+import {requestAccountDeletion} from '../features/account/thunks';
+import {selectWaitingRowCount} from '../features/outbox/selectors';
+import {syncNow} from '../features/sync/thunks';
 import type {Language, Session} from '../models/types';
 import type {ApiError} from '../services/api/apiError';
 import type {CoreServices, Unsubscribe} from '../services/types';
@@ -42,6 +45,8 @@ export class AppRuntime {
   private readonly enqueue = createTaskQueue();
   private deviceStorage?: DeviceStorage;
   private unsubscribeFromForeground?: Unsubscribe;
+  /** The account whose deletion this phone has asked for, whether or not an answer came. */
+  private accountBeingDeleted?: OpenAccount;
 
   constructor(private readonly services: CoreServices) {}
 
@@ -109,6 +114,18 @@ export class AppRuntime {
     });
   };
 
+  /** Syncs a last time, schedules the purge, and erases this phone's copy. */
+  deleteAccount = async (storeName: string): Promise<void> => {
+    const {account} = this.snapshot;
+    if (!account) {
+      throw new Error('deleteAccount requires a signed-in runtime');
+    }
+    await account.reduxStore.dispatch(syncNow());
+    this.accountBeingDeleted = account;
+    await account.reduxStore.dispatch(requestAccountDeletion(storeName));
+    await this.signOut('deletionPending', {shouldErase: true});
+  };
+
   setPreferences = async (changes: Preferences): Promise<void> => {
     await this.getDeviceStorage().update(({preferences}) => ({
       preferences: {...preferences, ...changes},
@@ -139,8 +156,9 @@ export class AppRuntime {
       onUnauthorized: error => {
         if (account === this.snapshot.account) {
           const cause = toSignOutCause(error);
+          const shouldErase = this.isErasureDue(account, cause);
           // If storing the sign-out fails, the next request's 401 repeats it.
-          this.signOut(cause, {shouldErase: cause === 'accountDeleted'}).catch(() => undefined);
+          this.signOut(cause, {shouldErase}).catch(() => undefined);
         }
       },
       onStorageFailure: () => {
@@ -148,6 +166,13 @@ export class AppRuntime {
       },
     });
     return account;
+  }
+
+  /** The 401 that follows a deletion request can arrive before that request's own answer. */
+  private isErasureDue(account: OpenAccount, cause: SignOutCause): boolean {
+    const isOwnDeletion = cause === 'deletionPending' && account === this.accountBeingDeleted;
+    const isSynced = selectWaitingRowCount(account.reduxStore.getState()) === 0;
+    return cause === 'accountDeleted' || (isOwnDeletion && isSynced);
   }
 
   private activate(account: OpenAccount): void {

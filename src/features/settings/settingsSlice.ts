@@ -4,7 +4,7 @@ import {changesApplied} from '../records/actions';
 
 interface SettingsState {
   store?: Store;
-  /** True once the store has had a product, even one that was deleted since. */
+  /** True once the store has had a product or another record with an amount in its currency. */
   isCurrencyLocked: boolean;
 }
 
@@ -15,11 +15,12 @@ export const settingsSlice = createSlice({
   initialState,
   reducers: {},
   extraReducers: builder =>
-    builder.addCase(changesApplied, (state, {payload: {store, products}}) => {
+    builder.addCase(changesApplied, (state, {payload: changes}) => {
+      const {store, products, orders, sales, cashEntries} = changes;
       if (store) {
         state.store = store;
       }
-      if (products?.length) {
+      if ([products, orders, sales, cashEntries].some(records => records?.length)) {
         state.isCurrencyLocked = true;
       }
     }),

@@ -8,25 +8,28 @@ interface EmployeeSwitchState {
   employeeId?: string;
   /** True when the acting employee was deactivated. Nobody acts until a PIN is entered. */
   isSwitchedOut: boolean;
-  failedAttemptCount: number;
+  /** The employee whose PIN was tried, for each wrong entry since the last lock. */
+  failedEmployeeIds: string[];
   lockedAtMs?: number;
 }
 
-const initialState: EmployeeSwitchState = {isSwitchedOut: false, failedAttemptCount: 0};
+const initialState: EmployeeSwitchState = {isSwitchedOut: false, failedEmployeeIds: []};
 
 export const employeeSwitchSlice = createSlice({
   name: 'employeeSwitch',
   initialState,
   reducers: {
-    employeeSwitched: (_, {payload: employeeId}: PayloadAction<string>) => ({
-      ...initialState,
+    /** Wrong entries for others still count, or one's own PIN would allow endless guesses. */
+    employeeSwitched: (state, {payload: employeeId}: PayloadAction<string>) => ({
       employeeId,
+      isSwitchedOut: false,
+      failedEmployeeIds: state.failedEmployeeIds.filter(id => id !== employeeId),
     }),
-    pinAttemptFailed(state, {payload: timeMs}: PayloadAction<number>) {
-      state.failedAttemptCount += 1;
-      if (state.failedAttemptCount >= MAX_PIN_ATTEMPT_COUNT) {
-        state.failedAttemptCount = 0;
-        state.lockedAtMs = timeMs;
+    pinAttemptFailed(state, {payload}: PayloadAction<{employeeId: string; timeMs: number}>) {
+      state.failedEmployeeIds.push(payload.employeeId);
+      if (state.failedEmployeeIds.length >= MAX_PIN_ATTEMPT_COUNT) {
+        state.failedEmployeeIds = [];
+        state.lockedAtMs = payload.timeMs;
       }
     },
   },

@@ -1,10 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {ActionError} from '../../models/actionError';
+import {MAX_FREE_EMPLOYEE_COUNT} from '../../models/limits';
 import {listEmployeePermissions, type Permission} from '../../models/permissions';
-import {PIN_LOCK_MS} from '../../models/pin';
+import {MAX_PIN_ATTEMPT_COUNT, PIN_LOCK_MS} from '../../models/pin';
 import {sortByName} from '../../models/text';
 import type {Employee} from '../../models/types';
-
+import {selectIsPro} from '../session/selectors';
 import type {RootState} from '../types';
 
 export const selectEmployeesById = (state: RootState) => state.employees.byId;
@@ -14,6 +15,23 @@ export const selectPositionsById = (state: RootState) => state.positions.byId;
 export const selectEmployees = createSelector([selectEmployeesById], employeesById =>
   sortByName(Object.values(employeesById)).sort((a, b) => Number(b.isOwner) - Number(a.isOwner)),
 );
+
+export const selectActiveEmployees = createSelector([selectEmployees], employees =>
+  employees.filter(employee => employee.isActive),
+);
+
+/** Leaves out the owner, who does not count toward the free limit. */
+export function selectActiveStaffCount(state: RootState): number {
+  return selectActiveEmployees(state).filter(employee => !employee.isOwner).length;
+}
+
+export function selectIsAtEmployeeLimit(state: RootState, timeMs: number): boolean {
+  return selectActiveStaffCount(state) >= MAX_FREE_EMPLOYEE_COUNT && !selectIsPro(state, timeMs);
+}
+
+export function selectIsPositionInUse(state: RootState, positionId: string): boolean {
+  return selectActiveEmployees(state).some(employee => employee.positionId === positionId);
+}
 
 export const selectPositions = createSelector([selectPositionsById], positionsById =>
   sortByName(Object.values(positionsById)),
@@ -53,4 +71,8 @@ export function requirePermission(state: RootState, permission: Permission): Emp
 export function selectPinLockRemainingMs(state: RootState, timeMs: number): number {
   const elapsedMs = timeMs - (state.employeeSwitch.lockedAtMs ?? Infinity);
   return elapsedMs < 0 ? 0 : Math.max(0, PIN_LOCK_MS - elapsedMs);
+}
+
+export function selectRemainingPinAttemptCount(state: RootState): number {
+  return MAX_PIN_ATTEMPT_COUNT - state.employeeSwitch.failedEmployeeIds.length;
 }

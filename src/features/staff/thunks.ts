@@ -1,17 +1,16 @@
 import {ActionError} from '../../models/actionError';
-import {MAX_FREE_EMPLOYEE_COUNT} from '../../models/limits';
 import {listEmployeePermissions, listPositionPermissions} from '../../models/permissions';
 import type {Permission} from '../../models/permissions';
-import {hashPin, isPinCorrect} from '../../models/pin';
+import {hashPin, isPinCorrect, requirePin} from '../../models/pin';
 import {requireName} from '../../models/text';
 import type {Employee, Position} from '../../models/types';
 import {createUserAction, requireRecord} from '../records/userAction';
-import {selectIsPro} from '../session/selectors';
 import type {AppThunk, RootState} from '../types';
 import {employeeSwitched, pinAttemptFailed} from './employeeSwitchSlice';
 import {
   requirePermission,
-  selectEmployees,
+  selectIsAtEmployeeLimit,
+  selectIsPositionInUse,
   selectOwner,
   selectPinLockRemainingMs,
 } from './selectors';
@@ -34,7 +33,7 @@ export function deletePosition(positionId: string): AppThunk {
   return createUserAction('canManageEmployees', ({state, stamp, getUpdatedAt, submit}) => {
     const previous = requireRecord(state.positions.byId, positionId);
     requirePermissions(state, listPositionPermissions(previous));
-    if (selectEmployees(state).some(other => other.isActive && other.positionId === positionId)) {
+    if (selectIsPositionInUse(state, positionId)) {
       throw new ActionError('positionInUse', `position ${positionId} has an active employee`);
     }
     const position = {...previous, updatedAt: getUpdatedAt(previous), deletedAt: stamp.at};
@@ -43,7 +42,7 @@ export function deletePosition(positionId: string): AppThunk {
 }
 
 export interface EmployeeDraft extends Pick<Employee, 'id' | 'name' | 'positionId' | 'isActive'> {
-  /** Omit it to keep the current PIN. */
+  /** Required for a new employee. Omit it to keep the current PIN. */
   pin?: string;
 }
 
@@ -51,11 +50,8 @@ function assertCanActivateEmployee(state: RootState, timeMs: number): void {
   if (!selectOwner(state)?.pinHash) {
     throw new ActionError('ownerPinRequired', 'the owner has no PIN');
   }
-  const activeCount = selectEmployees(state).filter(
-    ({isActive, isOwner}) => isActive && !isOwner,
-  ).length;
-  if (activeCount >= MAX_FREE_EMPLOYEE_COUNT && !selectIsPro(state, timeMs)) {
-    throw new ActionError('employeeLimit', `the store has ${activeCount} active employees`);
+  if (selectIsAtEmployeeLimit(state, timeMs)) {
+    throw new ActionError('employeeLimit', 'the store has the most active employees without PRO');
   }
 }
 
@@ -68,13 +64,19 @@ export function saveEmployee({pin, ...draft}: EmployeeDraft): AppThunk {
       id: draft.id,
       name: requireName(draft.name),
       positionId: isOwner ? undefined : draft.positionId,
-      pinHash: pin ? hashPin(pin, context.createId()) : previous?.pinHash,
+      pinHash:
+        previous && pin === undefined
+          ? previous.pinHash
+          : hashPin(requirePin(pin), context.createId()),
       isOwner,
       isActive: isOwner || draft.isActive,
       updatedAt: context.getUpdatedAt(previous),
     };
     requirePermissions(state, listEmployeePermissions(previous ?? employee, state.positions.byId));
     requirePermissions(state, listEmployeePermissions(employee, state.positions.byId));
+    if (employee.isActive && !isOwner) {
+      requireRecord(state.positions.byId, employee.positionId ?? '');
+    }
     if (employee.isActive && !previous?.isActive) {
       assertCanActivateEmployee(state, Date.parse(stamp.at));
     }
@@ -96,7 +98,7 @@ export function switchEmployee(employeeId: string, pin: string): AppThunk<Switch
         dispatch(employeeSwitched(employeeId));
         return 'switched';
       }
-      dispatch(pinAttemptFailed(clock.getTimeMs()));
+      dispatch(pinAttemptFailed({employeeId, timeMs: clock.getTimeMs()}));
       return 'wrongPin';
     });
 }

@@ -1,1 +1,74 @@
-export const account = {};
+export const account = {
+  referral: {
+    title: 'Referral',
+    pro: 'PRO',
+    freePro: 'Free PRO',
+    ownCode: 'Your code',
+    explanation: 'Each stall that claims it gives you both 7 days of PRO.',
+    copy: 'Copy',
+    copied: 'Code copied',
+    invite:
+      'I run my stall with Awning, a free cashier app. Claim my code {{code}} and we both get 7 days of PRO.',
+    proUntil: 'PRO until {{date}}',
+    proEnded: 'PRO ended on {{date}}',
+    friendCode: "A friend's code",
+    claimHint: 'You can claim one code, once.',
+    usedHint: 'You have used your one claim. Share your code for more days.',
+    wrongLength: 'A code has 8 letters and digits.',
+    claim: 'Claim code',
+    claimed: 'You both got 7 days of PRO',
+  },
+  feedback: {
+    title: 'Feedback',
+    intro: 'Your message goes straight to the people who make Awning.',
+    category: 'Category',
+    categories: {
+      suggestion: 'Suggestion',
+      criticism: 'Criticism',
+      bug: 'Bug',
+    },
+    placeholders: {
+      suggestion: 'What would make your day at the stall easier?',
+      criticism: 'What gets in your way?',
+      bug: 'What did you do, and what went wrong?',
+    },
+    message: 'Message',
+    tooShort: 'Write at least {{minimum}} characters.',
+    send: 'Send feedback',
+    notSent: 'Not sent, but your message is kept. {{cause}}',
+    thanks: 'Thank you!',
+    thanksMessage: 'Your message was sent. It helps make Awning better for every stall.',
+  },
+  devices: {
+    title: 'Devices',
+    unnamed: 'Phone',
+    current: 'This phone',
+    signedInAt: 'Signed in {{time}}',
+    lastSeenAt: 'Last seen {{time}}',
+    hint: 'To add a phone, sign in on it with the same email. Its letter appears in its order numbers.',
+    signOutLabel: 'Sign out {{name}}',
+    confirmTitle: 'Sign out {{name}}?',
+    confirmMessage:
+      'It stops syncing at once. Sales that it has not synced stay on it until you sign in there again.',
+    signedOut: '{{name}} is signed out',
+  },
+  deletion: {
+    title: 'Delete account',
+    now: {
+      title: 'Right away',
+      message: 'Every phone is signed out. This one syncs, then erases its copy.',
+    },
+    grace: {
+      title: 'For 7 days',
+      message: 'You can sign in again and keep everything.',
+    },
+    purge: {
+      title: 'After 7 days',
+      message: 'Your products, sales, receivables and employees are deleted for good.',
+    },
+    rejectedRows_one: '{{count}} refused change is only on this phone, and will be lost.',
+    rejectedRows_other: '{{count}} refused changes are only on this phone, and will be lost.',
+    instruction: 'Type “{{name}}” to confirm.',
+    submit: 'Delete my account',
+  },
+};

@@ -25,6 +25,7 @@ export const errors = {
     orderTooLarge: 'This total is too large for one order.',
     photoTooLarge: 'This photo is over 500 KB. Choose another.',
     employeeLimit: 'A free store can have 3 employees. PRO has no limit.',
+    invalidPin: 'A PIN is 4 digits.',
     ownerPinRequired: "Set the owner's PIN first.",
     positionInUse: 'An employee still has this position.',
     currencyLocked: 'The currency cannot change after the first product.',

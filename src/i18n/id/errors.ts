@@ -23,6 +23,7 @@ export const errors: typeof english = {
     orderTooLarge: 'Total ini terlalu besar untuk satu pesanan.',
     photoTooLarge: 'Foto ini lebih dari 500 KB. Pilih foto lain.',
     employeeLimit: 'Toko gratis paling banyak 3 karyawan. PRO tanpa batas.',
+    invalidPin: 'PIN terdiri dari 4 angka.',
     ownerPinRequired: 'Atur PIN pemilik dulu.',
     positionInUse: 'Jabatan ini masih dipakai karyawan.',
     currencyLocked: 'Mata uang tidak bisa diubah setelah ada produk.',

@@ -10,11 +10,12 @@ import {
   Screen,
   StackHeader,
 } from '../../components';
+import {ResendButton} from '../../components/ResendButton';
 import {useRuntime} from '../../context/RuntimeContext';
 import {useAction} from '../../hooks/useAction';
 import {useDateFormat} from '../../i18n/useDateFormat';
+import {useLanguage} from '../../i18n/useLanguage';
 import type {PendingDeletion} from '../../runtime/appRuntime';
-import {ResendButton} from './components/ResendButton';
 import {StepIntro} from './components/StepIntro';
 import type {SignInScreenProps} from './routes';
 import {useSignInMessages} from './useSignInMessages';
@@ -23,6 +24,7 @@ export function CodeScreen({navigation, route}: SignInScreenProps<'Code'>) {
   const {email} = route.params;
   const {t} = useTranslation();
   const runtime = useRuntime();
+  const language = useLanguage();
   const {formatTimestampDate} = useDateFormat();
   const {runAction, isBusy} = useAction();
   const {describeFailure} = useSignInMessages();
@@ -70,7 +72,9 @@ export function CodeScreen({navigation, route}: SignInScreenProps<'Code'>) {
           onSubmitEditing={() => submitCode(code)}
         />
       </Column>
-      <ResendButton email={email} onResent={() => changeCode('')} />
+      <ResendButton
+        onResend={() => runtime.requestCode(email, language).then(() => changeCode(''))}
+      />
       {pendingDeletion && (
         <ConfirmSheet
           isOpen
