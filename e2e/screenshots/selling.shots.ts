@@ -34,7 +34,7 @@ test('cashier', async ({device, capture}) => {
   await addLunch(device);
   await capture('cashier-cart', {hasTablet: true});
   await device.press('Exact cash');
-  await capture('cashier-paid', {hasTablet: true});
+  await capture('cashier-paid');
 
   await device.press(/^Mie Ayam,/);
   await device.press(/^Large/, 'radio');

@@ -11,12 +11,22 @@ interface OptionTileProps {
   caption?: string;
   icon?: IconName;
   isSelected: boolean;
+  /** Shrinks the label to one line, where large text would break a word or an amount in two. */
+  isSingleLine?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** One of several exclusive choices. Tiles in one `Row` share its width. */
-export function OptionTile({label, caption, icon, isSelected, onPress, style}: OptionTileProps) {
+export function OptionTile({
+  label,
+  caption,
+  icon,
+  isSelected,
+  isSingleLine,
+  onPress,
+  style,
+}: OptionTileProps) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'primaryText' : 'text';
   return (
@@ -30,7 +40,8 @@ export function OptionTile({label, caption, icon, isSelected, onPress, style}: O
         variant={icon ? 'secondaryStrong' : 'control'}
         color={color}
         align="center"
-        numberOfLines={2}>
+        adjustsFontSizeToFit={isSingleLine}
+        numberOfLines={isSingleLine ? 1 : 2}>
         {label}
       </AppText>
       {caption ? (

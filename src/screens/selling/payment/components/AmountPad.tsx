@@ -66,6 +66,7 @@ export function AmountPad({draft}: {draft: PaymentDraft}) {
         {listShortcuts().map(({label, value}) => (
           <OptionTile
             key={label}
+            isSingleLine
             label={label}
             isSelected={value === amount}
             onPress={() => amountEntry.setValue(value)}

@@ -20,6 +20,7 @@ export function MethodPicker({value, onChange}: MethodPickerProps) {
       {METHODS.map(method => (
         <OptionTile
           key={method}
+          isSingleLine
           icon={PAYMENT_METHOD_ICONS[method].icon}
           label={t(`common.methods.${method}`)}
           isSelected={method === value}
