@@ -41,10 +41,22 @@ linters:
             - '!**/postgrestest/**'
           deny:
             - {pkg: awning/server/dev, desc: production code must not import development code}
-            - {pkg: awning/server/internal/apitest, desc: production code must not import test helpers}
-            - {pkg: awning/server/internal/mail/mailtest, desc: production code must not import stand-ins}
-            - {pkg: awning/server/internal/pos/postest, desc: production code must not import test helpers}
-            - {pkg: awning/server/internal/postgres/postgrestest, desc: production code must not import test helpers}
+            - {
+                pkg: awning/server/internal/apitest,
+                desc: production code must not import test helpers,
+              }
+            - {
+                pkg: awning/server/internal/mail/mailtest,
+                desc: production code must not import stand-ins,
+              }
+            - {
+                pkg: awning/server/internal/pos/postest,
+                desc: production code must not import test helpers,
+              }
+            - {
+                pkg: awning/server/internal/postgres/postgrestest,
+                desc: production code must not import test helpers,
+              }
             - {pkg: github.com/alicebob/miniredis, desc: production code must not import stand-ins}
             - {pkg: github.com/emersion/go-smtp, desc: production code must not import stand-ins}
 
