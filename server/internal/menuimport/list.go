@@ -25,7 +25,7 @@ type listLine struct {
 var (
 	// chatPrefixPattern matches the "[10/01 09.15] Sender: " of a message copied from WhatsApp.
 	chatPrefixPattern  = regexp.MustCompile(`^\[[\d/.,: -]+(?i:[ap]m)?[\d/., ]*\] [^:]{1,40}: `)
-	bulletPattern      = regexp.MustCompile(`^(?:\d{1,3}(?:\. ?(\pL)|[.)] |\))|[-–—+>*] |[-•·●▪◦‣] ?)`)
+	bulletPattern      = regexp.MustCompile(`^(?:\d{1,3}(?:\. ?(\pL)|[.)] |\))|[-–—+>*] |[-•·‣◦] ?|(?:\p{So}[\p{Sk}\x{fe0f}\x{200d}]* ?)+)`)
 	headingMarkPattern = regexp.MustCompile(`^(?:[#=\[]|--|\*.*\*$|_.*_$)|:$`)
 	titlePattern       = regexp.MustCompile(`(?i)\b(?:menu|daftar harga|price ?list)\b`)
 	emphasisReplacer   = strings.NewReplacer("*", "", "_", " ")
@@ -138,6 +138,7 @@ func isHeading(lines []listLine, index int) bool {
 	return line.isMarked && !next.isMarked ||
 		isUpperCase && nextName != strings.ToUpper(nextName) ||
 		!line.hasBullet && next.hasBullet ||
+		endsInEmoji(line.text) && line.hasBullet && !endsInEmoji(next.text) ||
 		!line.hasBullet && line.isAfterEmpty && !line.isBeforeEmpty
 }
 
@@ -145,10 +146,14 @@ func lacksPrice(line listLine) bool {
 	return line.failure != nil && line.failure.code == api.MenuErrorCodePriceNotFound && !priceLikePattern.MatchString(line.text)
 }
 
+func endsInEmoji(text string) bool {
+	return strings.TrimRightFunc(text, isEmoji) != text
+}
+
 func isAlphanumeric(character rune) bool {
 	return unicode.IsLetter(character) || unicode.IsDigit(character)
 }
 
 func isDecoration(character rune) bool {
-	return strings.ContainsRune(" :#=-–—[]|", character)
+	return isEmoji(character) || strings.ContainsRune(" :#=-–—[]|", character)
 }

@@ -25,6 +25,7 @@ func TestListLineForms(t *testing.T) {
 		"Kopi - 8 500":                     "Kopi=8500",
 		"Kopi 8k/gelas":                    "Kopi=8000",
 		"12. Kopi 8k":                      "Kopi=8000",
+		"👉🏽 Kopi 8k":                       "Kopi=8000",
 		"3)Kopi 8k":                        "Kopi=8000",
 		"• *Kopi* 8k ☕️":                   "Kopi=8000",
 		"[10/01 09.15] Warung: Kopi 8k":    "Kopi=8000",
@@ -78,6 +79,7 @@ func TestHeadingsBecomeCategories(t *testing.T) {
 		"colon":       "Panas:\n\nKopi 8k\n\nDingin:\n\nEs teh 5k",
 		"empty line":  "Panas\nKopi 8k\n\nDingin\nEs teh 5k",
 		"bullets":     "Panas\n- Kopi 8k\nDingin\n- Es teh 5k",
+		"emoji":       "🔥 Panas 🔥\n✅ Kopi 8k\n❄️ Dingin ❄️\n✅ Es teh 5k",
 		"equals sign": "== Panas ==\nKopi 8k\n== Dingin ==\nEs teh 5k",
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -90,8 +90,11 @@ func isPrice(text string, currency currencyRules) bool {
 }
 
 func isTrailingDecoration(character rune) bool {
-	isEmoji := unicode.In(character, unicode.So, unicode.Sk, unicode.Variation_Selector, unicode.Join_Control)
-	return isEmoji || strings.ContainsRune(" ,;!)|", character)
+	return isEmoji(character) || strings.ContainsRune(" ,;!)|", character)
+}
+
+func isEmoji(character rune) bool {
+	return unicode.In(character, unicode.So, unicode.Sk, unicode.Variation_Selector, unicode.Join_Control)
 }
 
 // unquoteName removes the quotation marks of a CSV cell, for a file that has no header.
