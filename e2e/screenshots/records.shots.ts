@@ -20,12 +20,6 @@ test('a new store', async ({device, capture}) => {
   await capture('deletions-offline');
   await device.navigate('SaleDetail', {saleId: randomUUID()});
   await capture('sale-offline');
-  // The sale discards Home's cached figures, so that Home has to read them again.
-  await device.dispatch('sellProduct', await device.dispatch('addProduct'));
-  await device.setSwitches({isStorageBroken: true});
-  await device.navigate('Home');
-  await expect(device.getText('Something went wrong')).toBeVisible();
-  await capture('home-error');
 });
 
 test('home', async ({device, capture}) => {
@@ -145,4 +139,31 @@ test('long names and large amounts, in Indonesian', async ({device, capture}) =>
   await device.dispatch('deleteProduct', productId, '');
   await device.navigate('DeletionHistory');
   await capture('long-deletions');
+});
+
+test('a failed read', async ({device, capture}) => {
+  await device.openStore();
+  await device.press('History', 'tab');
+  // The sale discards Home's cached figures, and the sync leaves nothing else to write.
+  await device.dispatch('sellProduct', await device.dispatch('addProduct'));
+  await device.dispatch('syncNow');
+  await device.setSwitches({isStorageBroken: true});
+  await device.press('Home', 'tab');
+  await expect(device.getText('Something went wrong')).toBeVisible();
+  await capture('home-error');
+});
+
+test('large text', async ({device, capture}) => {
+  await device.openSampleStall();
+  await device.setSwitches({isTextLarge: true});
+  await capture('large-home');
+  await device.press('History', 'tab');
+  await capture('large-transactions');
+  await device.getButton(/Order.*Rp[\d.]+ \d\d:\d\d/).filter({hasNotText: 'Voided'}).first().click();
+  await capture('large-sale');
+  await device.press('Void');
+  await capture('large-void');
+  await device.press('Keep sale');
+  await device.navigate('DeletionHistory');
+  await capture('large-deletions');
 });

@@ -2,7 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
-import {Button, ErrorState, IconButton, Screen, SkeletonList, TabHeader} from '../../components';
+import {
+  AppText,
+  Button,
+  ErrorState,
+  IconButton,
+  Screen,
+  SkeletonList,
+  TabHeader,
+} from '../../components';
 import {DayList} from '../../components/DayList';
 import {usePermission} from '../../hooks/redux';
 import {useLayout} from '../../hooks/useLayout';
@@ -78,7 +86,7 @@ export function TransactionsScreen() {
       header={
         <TabHeader
           title={t('records.transactions.title')}
-          subtitle={subtitle}
+          subtitle={<AppText variant="secondary">{subtitle}</AppText>}
           hasAvatar={!canViewReports}
           actions={canViewReports && exportButton}
         />

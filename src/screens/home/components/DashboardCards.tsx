@@ -15,6 +15,7 @@ import {FirstProductCard} from './FirstProductCard';
 import {LowStockStrip} from './LowStockStrip';
 import {ReceivablesRow} from './ReceivablesRow';
 import {RevenueCard} from './RevenueCard';
+import {StatPair} from './StatPair';
 import {TopProductsCard} from './TopProductsCard';
 
 export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: Dashboard}) {
@@ -38,14 +39,14 @@ export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: 
     return (
       <>
         <FirstProductCard />
-        <Row>
+        <StatPair>
           <StatCard
             label={t('records.home.revenue')}
             value={formatMoney(todayTotals.revenue)}
             onPress={openToday}
           />
           {countCard}
-        </Row>
+        </StatPair>
       </>
     );
   }
@@ -62,14 +63,14 @@ export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: 
         />
       )}
       <RevenueCard days={days} onPress={openToday} />
-      <Row>
+      <StatPair>
         {countCard}
         <StatCard
           label={t('records.home.averageTicket')}
           value={formatMoney(calculateAverageTicket(todayTotals))}
           onPress={openToday}
         />
-      </Row>
+      </StatPair>
       <ReceivablesRow />
     </>
   );
