@@ -1,6 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useStoredDaysMessage, type Paging} from '../hooks/useServerPaging';
@@ -8,10 +7,8 @@ import {useToday} from '../hooks/useToday';
 import {useDateFormat} from '../i18n/useDateFormat';
 import {toDayListItems} from '../models/dayListItems';
 import {SCREEN_MARGIN} from '../theme';
-import {Banner} from './Banner';
-import {Button} from './Button';
+import {PagingFooter} from './PagingFooter';
 import {GroupItem, SectionLabel} from './RowGroup';
-import {SkeletonList} from './Skeleton';
 
 interface DayListProps<Item> {
   /** Newest first. */
@@ -34,6 +31,7 @@ export function DayList<Item extends {id: string}>({
   header,
 }: DayListProps<Item>) {
   const today = useToday();
+  const storedDaysMessage = useStoredDaysMessage();
   const {formatRelativeDate} = useDateFormat();
   const items = useMemo(() => toDayListItems(records, getDate), [records, getDate]);
 
@@ -57,7 +55,7 @@ export function DayList<Item extends {id: string}>({
         )
       }
       ListHeaderComponent={header}
-      ListFooterComponent={<PagingFooter paging={paging} />}
+      ListFooterComponent={<PagingFooter paging={paging} offlineMessage={storedDaysMessage} />}
       ListFooterComponentStyle={styles.footer}
       onEndReached={paging.loadMore}
       onEndReachedThreshold={1}
@@ -67,26 +65,6 @@ export function DayList<Item extends {id: string}>({
       contentContainerStyle={styles.content}
     />
   );
-}
-
-function PagingFooter({paging}: {paging: Paging}) {
-  const {t} = useTranslation();
-  const storedDaysMessage = useStoredDaysMessage();
-  const retryAction = {label: t('common.retry'), onPress: paging.retry};
-  switch (paging.status) {
-    case 'loading':
-      return <SkeletonList rowCount={2} />;
-    case 'hasMore':
-      return (
-        <Button variant="text" label={t('records.paging.loadMore')} onPress={paging.loadMore} />
-      );
-    case 'offline':
-      return <Banner icon="cloud-off-outline" message={storedDaysMessage} action={retryAction} />;
-    case 'failed':
-      return <Banner tone="danger" message={t('records.paging.failed')} action={retryAction} />;
-    case 'complete':
-      return null;
-  }
 }
 
 const styles = StyleSheet.create({
