@@ -40,6 +40,10 @@ export function shiftDate(date: string, dayCount: number): string {
   return toUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
 }
 
+export function getMonthStart(date: string): string {
+  return `${date.slice(0, 8)}01`;
+}
+
 /** Returns the number of days in the range, counting both ends. */
 export function countDays({from, to}: DateRange): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY + 1;

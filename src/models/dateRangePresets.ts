@@ -1,4 +1,4 @@
-import {shiftDate, type DateRange} from './businessDate';
+import {getMonthStart, shiftDate, type DateRange} from './businessDate';
 
 export const DATE_RANGE_PRESETS = [
   'today',
@@ -15,10 +15,6 @@ export type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
 export type DateRangeSelection = DateRangePreset | DateRange;
 
 export const MAX_RANGE_DAY_COUNT = 5 * 365 + 1;
-
-function getMonthStart(date: string): string {
-  return `${date.slice(0, 8)}01`;
-}
 
 export function resolveDateRange(selection: DateRangeSelection, today: string): DateRange {
   const yesterday = shiftDate(today, -1);

@@ -51,6 +51,8 @@ func buildSampleRequests(fixture storeFixture) map[string]sampleRequest {
 		"listClosedReceivables":  {http.MethodGet, "/receivables?" + lastDate, nil, http.StatusOK},
 		"listDeletionLogs":       {http.MethodGet, "/deletion-logs?" + lastDate, nil, http.StatusOK},
 		"exportTransactions":     {http.MethodGet, "/exports/transactions?" + dateRange, nil, http.StatusOK},
+		"getSalesReport":         {http.MethodGet, "/reports/sales?" + dateRange, nil, http.StatusOK},
+		"renderSalesReport":      {http.MethodGet, "/reports/sales.pdf?language=en&previousFrom=2026-01-01&previousTo=2026-01-01&" + dateRange, nil, http.StatusOK},
 		"previewMenu":            {http.MethodPost, "/menu-previews", api.MenuSource{Text: new("Bakso 15.000")}, http.StatusOK},
 		"claimReferral":          {http.MethodPost, "/referrals/claim", api.ReferralClaim{Code: unknownReferralCode}, http.StatusNotFound},
 		"sendFeedback":           {http.MethodPost, "/feedback", api.Feedback{ID: fixture.feedback.ID, Category: api.FeedbackCategoryBug, Message: "Another message"}, http.StatusNoContent},

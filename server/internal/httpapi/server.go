@@ -48,10 +48,10 @@ type Dependencies struct {
 
 // handler has one method for each operation of the contract.
 type handler struct {
-	StrictServerInterface
 	Dependencies
 	menuReads *semaphore.Weighted
 	exports   *semaphore.Weighted
+	reports   *semaphore.Weighted
 }
 
 // Server is the HTTP server.
@@ -66,6 +66,7 @@ func NewServer(dependencies Dependencies) (*Server, error) {
 		Dependencies: dependencies,
 		menuReads:    semaphore.NewWeighted(maxConcurrentMenuReads),
 		exports:      semaphore.NewWeighted(maxConcurrentExports),
+		reports:      semaphore.NewWeighted(maxConcurrentReports),
 	}
 	app := fiber.New(fiber.Config{
 		BodyLimit:                    maxBodyBytes,

@@ -17,6 +17,8 @@ export const common = {
   loading: 'Loading',
   today: 'Today',
   yesterday: 'Yesterday',
+  earlier: 'Earlier',
+  later: 'Later',
   owner: 'Owner',
   backspace: 'Backspace',
   clearSearch: 'Clear search',

@@ -19,6 +19,8 @@ export const common: typeof english = {
   loading: 'Memuat',
   today: 'Hari ini',
   yesterday: 'Kemarin',
+  earlier: 'Sebelumnya',
+  later: 'Berikutnya',
   owner: 'Pemilik',
   backspace: 'Hapus angka',
   clearSearch: 'Hapus pencarian',
