@@ -123,7 +123,7 @@ export const products = {
     cost: 'Cost',
     optional: 'Optional',
     save: 'Save product',
-    saveAndAdd: 'Save and add another',
+    saveAndAdd: 'Save & add another',
     saved: '{{name}} saved',
     deletedElsewhere: 'This product was deleted on another phone. Saving adds it as a new one.',
     checkVariants: 'Check the marked variant.',

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {
   Banner,
@@ -85,6 +86,7 @@ export function ProductEditScreen() {
               variant="tinted"
               label={t('products.form.saveAndAdd')}
               onPress={() => submitProduct(startNextProduct)}
+              style={styles.longButton}
             />
           )}
           <Button
@@ -141,3 +143,7 @@ export function ProductEditScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  longButton: {paddingHorizontal: 4},
+});

@@ -3,14 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {
-  AmountText,
   AppText,
   Badge,
   Button,
-  Card,
   Chip,
   ChipRow,
-  Column,
   Icon,
   IconButton,
   Keypad,
@@ -21,6 +18,7 @@ import {
   showToast,
   StackHeader,
 } from '../../components';
+import {KeypadDisplay} from '../../components/KeypadDisplay';
 import {adjustStock} from '../../features/stock/thunks';
 import {useAppDispatch} from '../../hooks/redux';
 import {useAction} from '../../hooks/useAction';
@@ -60,6 +58,7 @@ function StockAdjustForm({product}: {product: Product}) {
   const {unitLabel} = product;
   const stockOwners = [product, ...product.variants].filter(owner => owner.tracksStock);
   const resultThousandths = levelThousandths + adjustment.deltaThousandths;
+  const levelText = formatQuantity(levelThousandths, unitLabel);
   const resultText = formatQuantity(resultThousandths, unitLabel);
 
   async function submitAdjustment() {
@@ -132,21 +131,13 @@ function StockAdjustForm({product}: {product: Product}) {
           ))}
         </ChipRow>
       )}
-      <Card style={[styles.display, isShort && styles.compactDisplay]}>
-        {!isShort && <ProductThumbnail product={product} size={56} style={styles.thumbnail} />}
-        <Column aria-live="polite">
-          {!isShort && (
-            <AppText variant="label" align="center">
-              {t(`products.adjust.prompts.${mode}`)}
-            </AppText>
-          )}
-          <AmountText
-            variant={isShort ? 'amount' : 'display'}
-            align="center">{`${MODE_SIGNS[mode]}${entryText} ${unitLabel}`}</AmountText>
-        </Column>
+      <KeypadDisplay
+        picture={<ProductThumbnail product={product} size={56} />}
+        label={t(`products.adjust.prompts.${mode}`)}
+        value={`${MODE_SIGNS[mode]}${entryText} ${unitLabel}`}>
         <Row gap={8} justify="center" isWrapping>
           <AppText variant="secondary">
-            {t('products.adjust.current', {quantity: formatQuantity(levelThousandths, unitLabel)})}
+            {isShort ? levelText : t('products.adjust.current', {quantity: levelText})}
           </AppText>
           <Icon name="arrow-right" size={16} color="textSecondary" />
           <Badge
@@ -155,7 +146,7 @@ function StockAdjustForm({product}: {product: Product}) {
             label={t('products.adjust.result', {quantity: resultText})}
           />
         </Row>
-      </Card>
+      </KeypadDisplay>
     </Screen>
   );
 }
@@ -174,7 +165,4 @@ export function StockAdjustScreen() {
 
 const styles = StyleSheet.create({
   compactContent: {gap: 8, paddingTop: 0, paddingBottom: 0},
-  display: {flexGrow: 1, justifyContent: 'center', gap: 8},
-  thumbnail: {alignSelf: 'center', marginBottom: 4},
-  compactDisplay: {gap: 0, paddingVertical: 6},
 });

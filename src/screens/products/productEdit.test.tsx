@@ -99,10 +99,10 @@ describe('a new product', () => {
     expect(getFirstProduct(app).modifierGroupIds).toEqual([selectModifierGroups(app.state)[0].id]);
   });
 
-  test('"Save and add another" starts a separate product in the same unit', async () => {
+  test('"Save & add another" starts a separate product in the same unit', async () => {
     const app = await openNewProduct('Kerupuk', '60000');
     await selectOption('Sold by', 'Weight');
-    await press('Save and add another');
+    await press('Save & add another');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 
     await fill('Name', 'Peyek');
@@ -115,9 +115,9 @@ describe('a new product', () => {
     ]);
   });
 
-  test('leaves without a question after "Save and add another"', async () => {
+  test('leaves without a question after "Save & add another"', async () => {
     const app = await openNewProduct();
-    await press('Save and add another');
+    await press('Save & add another');
 
     await press('Back');
 

@@ -3,14 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {
-  AmountText,
-  AppText,
   Avatar,
   Badge,
   Button,
-  Card,
   Chip,
-  Column,
   EmptyState,
   FieldError,
   Keypad,
@@ -21,6 +17,7 @@ import {
   showToast,
   StackHeader,
 } from '../../components';
+import {KeypadDisplay} from '../../components/KeypadDisplay';
 import {selectCustomerDebt} from '../../features/receivables/selectors';
 import {recordRepayment, type RepaymentInput} from '../../features/receivables/thunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/redux';
@@ -128,42 +125,26 @@ export function RepaymentScreen() {
           />
         </>
       }>
-      <Card style={[styles.display, isShort && styles.compactDisplay]}>
-        {!isShort && (
-          <Column align="center">
-            <Avatar name={customerName} size={52} />
-          </Column>
+      <KeypadDisplay
+        picture={<Avatar name={customerName} size={52} />}
+        label={t('receivables.payment.amount')}
+        value={formatMoney(amount)}
+        color={amount > balance ? 'danger' : 'text'}>
+        {amount > balance && (
+          <FieldError
+            message={t('receivables.payment.aboveBalance', {amount: formatMoney(balance)})}
+          />
         )}
-        <Column aria-live="polite">
-          {!isShort && (
-            <AppText variant="label" align="center">
-              {t('receivables.payment.amount')}
-            </AppText>
-          )}
-          <AmountText
-            variant={isShort ? 'amount' : 'display'}
-            align="center"
-            color={amount > balance ? 'danger' : 'text'}>
-            {formatMoney(amount)}
-          </AmountText>
-        </Column>
-        <Column align="center">
-          {amount > balance && (
-            <FieldError
-              message={t('receivables.payment.aboveBalance', {amount: formatMoney(balance)})}
-            />
-          )}
-          {amount === balance && (
-            <Badge tone="success" icon="check" label={t('receivables.payment.settles')} />
-          )}
-          {amount < balance && (
-            <Badge
-              tone="warning"
-              label={t('receivables.payment.remaining', {amount: formatMoney(balance - amount)})}
-            />
-          )}
-        </Column>
-      </Card>
+        {amount === balance && (
+          <Badge tone="success" icon="check" label={t('receivables.payment.settles')} />
+        )}
+        {amount < balance && (
+          <Badge
+            tone="warning"
+            label={t('receivables.payment.remaining', {amount: formatMoney(balance - amount)})}
+          />
+        )}
+      </KeypadDisplay>
       <Row gap={8} justify="center" isWrapping>
         <Chip
           variant="option"
@@ -189,6 +170,4 @@ export function RepaymentScreen() {
 
 const styles = StyleSheet.create({
   compactContent: {gap: 8, paddingTop: 0, paddingBottom: 0},
-  display: {flexGrow: 1, justifyContent: 'center', gap: 8},
-  compactDisplay: {gap: 0, paddingVertical: 6},
 });

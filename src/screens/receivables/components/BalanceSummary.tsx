@@ -55,6 +55,6 @@ export function BalanceSummary({title, leading, receivables, today}: BalanceSumm
 }
 
 const styles = StyleSheet.create({
-  description: {flexGrow: 1, flexBasis: 96},
+  description: {flexGrow: 1, flexBasis: 96, paddingRight: 4},
   amounts: {marginLeft: 'auto'},
 });
