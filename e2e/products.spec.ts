@@ -82,3 +82,16 @@ test("stock history lists the server's movements, and follows an adjustment", as
   await expect(device.getText('−3 pcs')).toBeVisible();
   await expect(device.getText('5 pcs')).toBeVisible();
 });
+
+test('a search from the end of a long list shows its first match', async ({device}) => {
+  for (let number = 10; number < 50; number += 1) {
+    await device.dispatch('addProduct', {name: `Dish ${number}`});
+  }
+  await device.getButton('Actions for Dish 10').hover();
+  await device.page.mouse.wheel(0, 10_000);
+  await expect(device.getText('Dish 49')).toBeInViewport();
+
+  await device.fill('Search products', 'dish');
+
+  await expect(device.getText('Dish 10')).toBeInViewport();
+});

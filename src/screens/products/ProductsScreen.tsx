@@ -114,7 +114,7 @@ export function ProductsScreen() {
             <ProductFilterChips filter={filter} onChange={setFilter} />
           </Column>
           <ProductList
-            key={filter.categoryId ?? filter.kind}
+            queryKey={`${filter.categoryId ?? filter.kind}/${search}`}
             products={products}
             emptyState={noMatchState}
             onOpenActions={setActionsProductId}

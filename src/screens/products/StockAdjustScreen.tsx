@@ -39,7 +39,7 @@ function StockAdjustForm({product}: {product: Product}) {
   const dispatch = useAppDispatch();
   const {navigate, goBack} = useAppNavigation();
   const {formatQuantity} = useMoney();
-  const {isShort} = useLayout();
+  const {isShort, isNarrow} = useLayout();
   const {runAction, isBusy} = useAction();
   const {variantId} = useRouteParams<'StockAdjust'>();
   const {
@@ -115,6 +115,7 @@ function StockAdjustForm({product}: {product: Product}) {
             label={t(`products.stock.reasons.${reason}`)}
             isSelected={reason === adjustment.reason}
             onPress={() => setReason(reason)}
+            style={isNarrow && reason === 'correction' && styles.wideTile}
           />
         ))}
       </Row>
@@ -164,5 +165,6 @@ export function StockAdjustScreen() {
 }
 
 const styles = StyleSheet.create({
+  wideTile: {flex: 1.3},
   compactContent: {gap: 8, paddingTop: 0, paddingBottom: 0},
 });

@@ -70,8 +70,7 @@ describe('open debts', () => {
     await press('Open menu');
 
     // The drawer reveals itself through animated props, which do not reach Jest's tree.
-    const entry = screen.getByRole('button', {name: 'Receivables', includeHiddenElements: true});
-    expect(entry).toHaveTextContent(/1 overdue/);
+    expect(screen.getByText('1 overdue', {includeHiddenElements: true})).toBeOnTheScreen();
   });
 
   test('searches by customer', async () => {

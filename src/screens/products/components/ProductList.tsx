@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {FLOATING_BUTTON_CLEARANCE, GroupItem} from '../../../components';
@@ -12,13 +12,21 @@ const CARD_MARGIN = 4;
 
 interface ProductListProps extends ProductRowHandlers {
   products: Product[];
+  /** The list returns to its top when this changes. */
+  queryKey: string;
   emptyState: ReactElement;
 }
 
 /** One grouped card on a phone, and two columns of cards on a tablet. */
-export function ProductList({products, emptyState, ...handlers}: ProductListProps) {
+export function ProductList({products, queryKey, emptyState, ...handlers}: ProductListProps) {
   const {isTablet} = useLayout();
   const columnCount = isTablet ? 2 : 1;
+  const listRef = useRef<FlashListRef<Product>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [queryKey]);
+
   if (products.length === 0) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
@@ -30,6 +38,7 @@ export function ProductList({products, emptyState, ...handlers}: ProductListProp
     <FlashList
       // A list that changes its column count in place keeps the old row heights.
       key={columnCount}
+      ref={listRef}
       data={products}
       numColumns={columnCount}
       keyExtractor={product => product.id}
