@@ -61,7 +61,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps) {
             />
           </Row>
           {DRAWER_SUMMARIES.map((Summary, index) => (
-            <Summary key={index} />
+            <Summary key={index} onOpenRoute={openRoute} />
           ))}
         </Column>
       </GradientCard>

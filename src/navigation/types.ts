@@ -29,13 +29,18 @@ export interface DrawerEntry {
   Badge?: ComponentType;
 }
 
+export interface DrawerSummaryProps {
+  /** Closes the drawer, and opens the route. */
+  onOpenRoute(route: RouteName): void;
+}
+
 /** What one area of screens adds to the app. */
 export interface AreaRegistration {
   tabs?: TabRegistration[];
   screens?: RouteRegistration<Exclude<RouteName, TabName>>[];
   drawerEntries?: DrawerEntry[];
   /** Drawn in the drawer's indigo header. */
-  DrawerSummary?: ComponentType;
+  DrawerSummary?: ComponentType<DrawerSummaryProps>;
   /** Mounted beside the navigator for as long as the store is open. */
   Overlay?: ComponentType;
 }

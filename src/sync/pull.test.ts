@@ -3,6 +3,7 @@ import {TEST_TIME_MS} from '../../dev/testing/offlineDevice';
 import {ScriptedServer} from '../../dev/testing/scriptedServer';
 import {waitUntil} from '../../dev/testing/waitUntil';
 import {addProductToCart} from '../features/cart/thunks';
+import {syncNow} from '../features/sync/thunks';
 import {getAccountDatabaseName} from '../storage/keys';
 
 const MS_PER_DAY = 86_400_000;
@@ -133,4 +134,17 @@ test('renews a token that is more than a day old', async () => {
   await device.reconnect();
 
   expect(device.state.session.token).toBe(createToken(30));
+});
+
+test('succeeds when asked during a run whose request then fails', async () => {
+  let laterSync;
+  server.getChanges = () => {
+    server.getChanges = () => ({});
+    laterSync = device.dispatch(syncNow());
+    throw new Error('the connection was lost');
+  };
+
+  await device.reconnect();
+
+  await expect(laterSync).resolves.toBeUndefined();
 });

@@ -30,12 +30,19 @@ export function createSyncRunner(
   let currentRun: Promise<void> | undefined;
   let requiredRevision = 0;
 
+  /** The failed request may predate the reconnection that a later `syncNow` was called for. */
+  function rethrowUnlessRequestedAgain(error: unknown): void {
+    if (requiredRevision !== Infinity) {
+      throw error;
+    }
+  }
+
   async function runUntilCurrent(): Promise<void> {
     let hasFailed = true;
     try {
       do {
         requiredRevision = 0;
-        await runLoop();
+        await runLoop().catch(rethrowUnlessRequestedAgain);
       } while (hasWorkLeft(getState(), requiredRevision));
       hasFailed = false;
     } finally {

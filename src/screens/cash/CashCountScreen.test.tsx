@@ -4,6 +4,9 @@ import {actAs, addProduct, sellProduct} from '../../../dev/testing/actions';
 import {fill, press, pressKeys, startTestApp} from '../../../dev/testing/testApp';
 import {recordCashEntry} from '../../features/cash/thunks';
 
+// The drawer reveals itself through animated props, which do not reach Jest's tree.
+const IN_DRAWER = {includeHiddenElements: true};
+
 let app;
 
 beforeEach(async () => {
@@ -59,7 +62,7 @@ test('shows the cash on hand in the drawer', async () => {
 
   await press('Open menu');
 
-  expect(await screen.findByText('Rp132.000')).toBeOnTheScreen();
+  expect(await screen.findByText('Rp132.000', IN_DRAWER)).toBeOnTheScreen();
 });
 
 test('hides the cash on hand from a cashier', async () => {
@@ -68,5 +71,5 @@ test('hides the cash on hand from a cashier', async () => {
 
   await press('Open menu');
 
-  expect(screen.queryByText('Cash in drawer')).toBeNull();
+  expect(screen.queryByText('Cash in drawer', IN_DRAWER)).toBeNull();
 });

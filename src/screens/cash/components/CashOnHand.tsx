@@ -8,13 +8,12 @@ import {useGetCashDayQuery} from '../../../features/cash/cashDayQuery';
 import {usePermission} from '../../../hooks/redux';
 import {useMoney} from '../../../hooks/useMoney';
 import {useToday} from '../../../hooks/useToday';
-import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import type {DrawerSummaryProps} from '../../../navigation/types';
 import {RADII, type Colors} from '../../../theme';
 
-export function CashOnHand() {
+export function CashOnHand({onOpenRoute}: DrawerSummaryProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  const {navigate} = useAppNavigation();
   const {formatMoney} = useMoney();
   const canViewReports = usePermission('canViewReports');
   // A closed drawer must not read storage after every sale.
@@ -24,7 +23,7 @@ export function CashOnHand() {
     return null;
   }
   return (
-    <Touchable onPress={() => navigate('CashCount')} style={styles.row}>
+    <Touchable onPress={() => onOpenRoute('CashCount')} style={styles.row}>
       <AppText variant="control" color="onPrimary">
         {t('cash.inDrawer')}
       </AppText>

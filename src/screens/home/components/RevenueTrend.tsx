@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {AppText, Badge, Row} from '../../../components';
+import {AppText, Row} from '../../../components';
+import {TrendBadge} from '../../../components/TrendBadge';
 import {useServices} from '../../../context/ServicesContext';
 import {selectStore} from '../../../features/settings/selectors';
 import {useAppSelector} from '../../../hooks/redux';
@@ -29,11 +30,7 @@ export function RevenueTrend({revenue, yesterdayTotals}: RevenueTrendProps) {
   }
   return (
     <Row gap={8}>
-      {percent < 0 ? (
-        <Badge tone="danger" icon="trending-down" label={`−${-percent}%`} />
-      ) : (
-        <Badge tone="success" icon="trending-up" label={`+${percent}%`} />
-      )}
+      <TrendBadge percent={percent} />
       <AppText variant="secondary">{t('records.home.trend')}</AppText>
     </Row>
   );
