@@ -1,4 +1,5 @@
 /** The thunks that browser tests can dispatch by name. */
+export * from '../../src/features/account/thunks';
 export * from '../../src/features/cart/thunks';
 export * from '../../src/features/cash/thunks';
 export * from '../../src/features/catalog/categoryThunks';
@@ -14,3 +15,4 @@ export * from '../../src/features/staff/thunks';
 export * from '../../src/features/stock/thunks';
 export * from '../../src/features/sync/thunks';
 export * from '../testing/actions';
+export {receiveDeactivation} from '../testing/roles';

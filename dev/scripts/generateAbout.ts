@@ -7,7 +7,7 @@ const OUTPUT_PATH = 'src/screens/settings/about.gen.ts';
 const BUILD_TOOL_PATTERN = new RegExp(
   [
     '^@babel/(?!runtime$)',
-    '^@types/',
+    '^@(types|jest|jridgewell)/',
     '^@react-native/(codegen|community-cli-plugin|gradle-plugin)$',
     '^(babel-|metro-source-map$|hermes-compiler$|yargs$|commander$|find-up$|plist$|tinyglobby$)',
   ].join('|'),

@@ -4,7 +4,7 @@ export const account = {
     pro: 'PRO',
     freePro: 'Free PRO',
     ownCode: 'Your code',
-    explanation: 'Each stall that claims it gives you both 7 days of PRO.',
+    explanation: 'Share it with another stall. When they claim it, you both get 7 days of PRO.',
     copy: 'Copy',
     copied: 'Code copied',
     invite:

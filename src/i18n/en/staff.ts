@@ -17,7 +17,7 @@ export const staff = {
     ownerNotice: 'The owner can do everything.',
     access: 'Access',
     deactivate: 'Deactivate employee',
-    deactivateHint: 'For someone who no longer works here',
+    deactivateHint: 'When they leave the stall',
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateConfirm: 'Deactivate',
     deactivateMessage:
@@ -63,7 +63,7 @@ export const staff = {
     canViewReports: {
       short: 'Reports',
       title: 'View reports',
-      hint: 'Revenue, profit and the cash count',
+      hint: 'Revenue, profit and cash',
     },
     canDelete: {
       short: 'Voids',
@@ -82,12 +82,12 @@ export const staff = {
     mismatch: 'The PINs did not match. Start again.',
     progress: '{{entered}} of {{total}} digits entered',
     titleFor: 'PIN for {{name}}',
-    purpose: 'Used to switch in on any of your phones',
+    purpose: 'Works on every phone of the stall',
     set: 'Set PIN',
     change: 'Change PIN',
     saved: 'PIN saved',
     ownerFirst: 'First, your own PIN',
-    ownerHint: 'It keeps your reports and settings from your staff.',
+    ownerHint: 'It keeps your reports private.',
     ownerSaved: 'Your PIN is set',
   },
   switch: {
@@ -99,7 +99,7 @@ export const staff = {
     forgotPin: 'Forgot PIN?',
     askOwnerTitle: 'Ask the owner',
     askOwner: 'The owner can give {{name}} a new PIN under Employees.',
-    switchedOut: 'The last employee was deactivated.',
+    switchedOut: 'The employee on duty was deactivated.',
     emptyTitle: "It's just you so far",
     emptyMessage:
       'Give each helper a PIN, so that you see who sold what and choose what they can do.',

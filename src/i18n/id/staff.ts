@@ -84,7 +84,7 @@ export const staff: typeof english = {
     mismatch: 'PIN tidak sama. Ulangi dari awal.',
     progress: '{{entered}} dari {{total}} angka terisi',
     titleFor: 'PIN untuk {{name}}',
-    purpose: 'Dipakai untuk masuk di semua HP toko',
+    purpose: 'Berlaku di semua HP toko',
     set: 'Atur PIN',
     change: 'Ganti PIN',
     saved: 'PIN tersimpan',

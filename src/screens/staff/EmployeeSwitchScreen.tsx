@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {AppText, Button, EmptyState, Screen, Sheet, StackHeader} from '../../components';
+import {AppText, Button, Column, EmptyState, Screen, Sheet, StackHeader} from '../../components';
 import {selectActingEmployee, selectActiveEmployees} from '../../features/staff/selectors';
 import {useAppSelector} from '../../hooks/redux';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -43,13 +43,15 @@ export function EmployeeSwitchScreen() {
 
   return (
     <>
-      <PinCheck
-        employees={employees}
-        selectedEmployee={selectedEmployee}
-        onSelect={setSelectedId}
-        onSwitched={leaveUnlessReplaced}
-        onForgotPin={() => setIsPinForgotten(true)}
-      />
+      <Column flex={1} aria-hidden={isPinForgotten}>
+        <PinCheck
+          employees={employees}
+          selectedEmployee={selectedEmployee}
+          onSelect={setSelectedId}
+          onSwitched={leaveUnlessReplaced}
+          onForgotPin={() => setIsPinForgotten(true)}
+        />
+      </Column>
       {isPinForgotten && selectedEmployee.isOwner && (
         <OwnerPinReset onReset={leaveUnlessReplaced} onClose={closeHelp} />
       )}

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {
   AppText,
+  Banner,
   Button,
   CODE_LENGTH,
   CodeField,
-  ConfirmSheet,
-  Banner,
+  Keypad,
   Sheet,
   showToast,
 } from '../../../components';
@@ -17,14 +17,15 @@ import {useAppDispatch} from '../../../hooks/redux';
 import {useAction} from '../../../hooks/useAction';
 import {translateError} from '../../../i18n/translateError';
 import {useLanguage} from '../../../i18n/useLanguage';
-import {NewPinSheet} from './NewPinSheet';
+import {useNewPinEntry} from '../useNewPinEntry';
+import {PinPrompt} from './PinPrompt';
 
 interface OwnerPinResetProps {
   onReset(): void;
   onClose(): void;
 }
 
-/** Three sheets in turn: mail a code, choose the PIN while it arrives, and enter the code. */
+/** One sheet with three steps: mail a code, choose the PIN while it arrives, and enter the code. */
 export function OwnerPinReset({onReset, onClose}: OwnerPinResetProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
@@ -32,6 +33,7 @@ export function OwnerPinReset({onReset, onClose}: OwnerPinResetProps) {
   const {runAction, isBusy} = useAction();
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [pin, setPin] = useState<string>();
+  const {promptProps, keypadProps} = useNewPinEntry(setPin);
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const showError = (error: unknown) => setErrorMessage(translateError(t, error));
@@ -62,26 +64,32 @@ export function OwnerPinReset({onReset, onClose}: OwnerPinResetProps) {
 
   if (!isCodeSent) {
     return (
-      <ConfirmSheet
+      <Sheet
         isOpen
-        isDestructive={false}
         title={t('staff.reset.title')}
-        message={t('staff.reset.message')}
-        confirmLabel={t('signIn.email.submit')}
-        onConfirm={() => runAction(sendCode, showError)}
-        onClose={onClose}>
+        onClose={onClose}
+        footer={
+          <Button
+            icon="email-outline"
+            label={t('signIn.email.submit')}
+            isBusy={isBusy}
+            onPress={() => runAction(sendCode, showError)}
+          />
+        }>
+        <AppText color="textSecondary">{t('staff.reset.message')}</AppText>
         {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      </ConfirmSheet>
+      </Sheet>
     );
   }
   if (!pin) {
     return (
-      <NewPinSheet
+      <Sheet
+        isOpen
         title={t('staff.reset.title')}
-        hint={t('staff.reset.pinHint')}
-        onChoose={setPin}
         onClose={onClose}
-      />
+        footer={<Keypad {...keypadProps} />}>
+        <PinPrompt {...promptProps} hint={t('staff.reset.pinHint')} />
+      </Sheet>
     );
   }
   return (

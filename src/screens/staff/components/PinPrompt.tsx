@@ -87,10 +87,10 @@ const styles = StyleSheet.create({
   input: {
     margin: 0,
     padding: 0,
-    borderWidth: 1.5,
-    borderBottomWidth: 1.5,
+    borderWidth: 2,
+    borderBottomWidth: 2,
     borderRadius: RADII.field,
-    fontSize: 18,
+    fontSize: 24,
   },
   message: {minHeight: 20},
 });
