@@ -13,6 +13,8 @@ import {findPermittedRoutes, STACK_SCREENS, TABS} from './registry';
 
 const ROLES_BY_ROUTE = {
   AccountDeletion: OWNER,
+  CashCount: MANAGER_AND_UP,
+  CashEntry: MANAGER_AND_UP,
   Cashier: CASHIER_AND_UP,
   Categories: MANAGER_AND_UP,
   CustomerDebts: CASHIER_AND_UP,
@@ -38,6 +40,7 @@ const ROLES_BY_ROUTE = {
   Receivables: CASHIER_AND_UP,
   Referral: OWNER,
   Repayment: CASHIER_AND_UP,
+  Reports: MANAGER_AND_UP,
   SaleDetail: CASHIER_AND_UP,
   Settings: CASHIER_AND_UP,
   StockAdjust: MANAGER_AND_UP,
