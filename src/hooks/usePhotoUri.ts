@@ -5,11 +5,12 @@ import {loadPhotoUri} from '../features/photos/thunks';
 import type {Unsubscribe} from '../services/types';
 import {useAppDispatch, useAppSelector} from './redux';
 
-const RETRY_DELAY_MS = 30_000;
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 /**
  * Returns a URI for the photo once the phone holds it. A failed download is tried again after each
- * sync, and on a timer, since the other phone's upload ends without a new revision.
+ * sync, and with a backoff, since the other phone's upload ends without a new revision.
  */
 export function usePhotoUri(photoId: string | undefined): string | undefined {
   const dispatch = useAppDispatch();
@@ -25,13 +26,14 @@ export function usePhotoUri(photoId: string | undefined): string | undefined {
     }
     const controller = new AbortController();
     let cancelRetry: Unsubscribe | undefined;
-    const loadPhoto = () =>
+    const loadPhoto = (retryDelayMs: number) =>
       dispatch(loadPhotoUri(missingPhotoId, controller.signal)).catch(() => {
         if (!controller.signal.aborted) {
-          cancelRetry = clock.schedule(loadPhoto, RETRY_DELAY_MS);
+          const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+          cancelRetry = clock.schedule(() => loadPhoto(nextDelayMs), retryDelayMs);
         }
       });
-    void loadPhoto();
+    void loadPhoto(FIRST_RETRY_DELAY_MS);
     return () => {
       controller.abort();
       cancelRetry?.();

@@ -88,7 +88,15 @@ describe("another phone's photo", () => {
     await waitFor(() => expect(listImageUris()).toContain(PHOTO_URI));
   });
 
-  test('is downloaded once for every place that shows it', async () => {
+  test('shows after 2 seconds without a sync', async () => {
+    const app = await openListBeforeUpload();
+
+    await app.advanceClock(2000);
+
+    await waitFor(() => expect(listImageUris()).toContain(PHOTO_URI));
+  });
+
+  test('is downloaded once when two products share it', async () => {
     const app = await startTestApp();
     const download = jest.fn(() => ({status: 200, body: PHOTO}));
     app.server.routes['GET /photos/shared'] = download;
