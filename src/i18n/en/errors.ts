@@ -18,7 +18,7 @@ export const errors = {
     invalidStock: 'Check the stock quantity.',
     productLimit: 'A store can have up to 2,000 products.',
     variantLimit: 'A product can have up to 50 variants, and a store 4,000.',
-    modifierLimit: 'A product can have up to 20 option groups, each with 1 to 50 options.',
+    modifierLimit: 'A product can have up to 20 modifier groups, each with 1 to 50 options.',
     openOrderLimit: 'There are 200 waiting orders. Finish or cancel one first.',
     receivableLimit: 'There are 3,000 open receivables. Settle one first.',
     lineLimit: 'An order can have up to 200 lines.',
