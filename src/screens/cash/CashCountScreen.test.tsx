@@ -38,6 +38,15 @@ test('shows a count with its difference and who counted', async () => {
   expect(screen.getByText('Rp2.000 short')).toBeVisible();
 });
 
+test('does not mark the only opening entry as replaced after another entry', async () => {
+  await app.render('CashCount');
+
+  await app.run(recordCashEntry({kind: 'in', amount: 1000}));
+
+  await screen.findByText('+Rp1.000');
+  expect(screen.queryByText('Replaced')).toBeNull();
+});
+
 test('keeps the amount when saving fails', async () => {
   await app.render('CashEntry', {kind: 'in'});
   await pressKeys('5000');

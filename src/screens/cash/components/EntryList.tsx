@@ -32,7 +32,7 @@ export function EntryList({day}: {day: CashDay}) {
         <EntryRow
           key={entry.id}
           entry={entry}
-          isReplaced={entry.kind === 'opening' && entry !== day.opening}
+          isReplaced={entry.kind === 'opening' && entry.id !== day.opening?.id}
         />
       ))}
     </RowGroup>
