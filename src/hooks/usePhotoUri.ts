@@ -3,10 +3,8 @@ import {useEffect} from 'react';
 import {useServices} from '../context/ServicesContext';
 import {loadPhotoUri} from '../features/photos/thunks';
 import type {Unsubscribe} from '../services/types';
+import {getRetryDelayMs} from '../sync/backoff';
 import {useAppDispatch, useAppSelector} from './redux';
-
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 /**
  * Returns a URI for the photo once the phone holds it. A failed download is tried again after each
@@ -14,7 +12,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
  */
 export function usePhotoUri(photoId: string | undefined): string | undefined {
   const dispatch = useAppDispatch();
-  const {clock} = useServices();
+  const {clock, random} = useServices();
   const uri = useAppSelector(state => (photoId ? state.photoUris[photoId] : undefined));
   const missingPhotoId = uri ? undefined : photoId;
   // A sync renders only the components whose photo is missing.
@@ -26,19 +24,19 @@ export function usePhotoUri(photoId: string | undefined): string | undefined {
     }
     const controller = new AbortController();
     let cancelRetry: Unsubscribe | undefined;
-    const loadPhoto = (retryDelayMs: number) =>
+    const loadPhoto = (attemptCount: number) =>
       dispatch(loadPhotoUri(missingPhotoId, controller.signal)).catch(() => {
         if (!controller.signal.aborted) {
-          const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
-          cancelRetry = clock.schedule(() => loadPhoto(nextDelayMs), retryDelayMs);
+          const delayMs = getRetryDelayMs(attemptCount, random);
+          cancelRetry = clock.schedule(() => loadPhoto(attemptCount + 1), delayMs);
         }
       });
-    void loadPhoto(FIRST_RETRY_DELAY_MS);
+    void loadPhoto(1);
     return () => {
       controller.abort();
       cancelRetry?.();
     };
-  }, [dispatch, clock, missingPhotoId, lastSyncedAt]);
+  }, [dispatch, clock, random, missingPhotoId, lastSyncedAt]);
 
   return uri;
 }
