@@ -63,7 +63,7 @@ var indonesianTemplates = map[CodePurpose]codeTemplate{
 	PurposePinReset: {
 		subject: "%s adalah kode atur ulang PIN Awning Anda",
 		body: "Masukkan kode ini di Awning untuk membuat PIN pemilik yang baru:\n\n%s\n\nKode berlaku satu kali selama %d menit. Jangan berikan kepada siapa pun, termasuk karyawan.\n\n" +
-			"Jika Anda tidak memintanya, seseorang mencobanya di salah satu ponsel toko Anda. PIN Anda tidak berubah.\n",
+			"Jika Anda tidak memintanya, seseorang mencobanya di salah satu HP warung Anda. PIN Anda tidak berubah.\n",
 	},
 }
 

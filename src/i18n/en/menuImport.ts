@@ -1,7 +1,7 @@
 import type {ImportProblem, MenuEncoding, MenuField} from '../../models/menuImport/types';
 
 export const menuImport = {
-  title: 'Import menu',
+  title: 'Import a menu',
   subtitle: 'You check it before it is saved',
   reading: 'Reading your menu…',
   source: {

@@ -7,7 +7,7 @@ export const reports = {
   cost: 'Cost',
   discounts: 'Discounts',
   voids: 'Voids',
-  sales: 'Sales',
+  sales: 'Transactions',
   averageTicket: 'Average ticket',
   previous: 'Before: {{value}}',
   previousOffline: 'The previous period is on the server. Connect to compare.',

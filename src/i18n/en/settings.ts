@@ -70,7 +70,7 @@ export const settings = {
       savePosition: 'Position',
       saveEmployee: 'Employee',
       saveCategory: 'Category',
-      saveModifierGroup: 'Option group',
+      saveModifierGroup: 'Modifier group',
       saveProduct: 'Product',
       deleteProduct: 'Deleted product',
       adjustStock: 'Stock change',

@@ -42,7 +42,7 @@ export const account: typeof english = {
     thanksMessage: 'Pesan Anda terkirim. Ini membantu Awning jadi lebih baik untuk semua warung.',
   },
   devices: {
-    title: 'Perangkat',
+    title: 'Daftar HP',
     unnamed: 'HP',
     current: 'HP ini',
     signedInAt: 'Masuk {{time}}',
@@ -66,7 +66,7 @@ export const account: typeof english = {
     },
     purge: {
       title: 'Setelah 7 hari',
-      message: 'Produk, penjualan, piutang, dan karyawan Anda dihapus selamanya.',
+      message: 'Produk, penjualan, kasbon, dan karyawan Anda dihapus selamanya.',
     },
     rejectedRows_one: '{{count}} perubahan yang ditolak hanya ada di HP ini, dan akan hilang.',
     rejectedRows_other: '{{count}} perubahan yang ditolak hanya ada di HP ini, dan akan hilang.',

@@ -17,11 +17,11 @@ export const cash: typeof english = {
   changeOpening: 'Ubah kas awal',
   replaced: 'Diganti',
   entries: 'Catatan kas',
-  noEntries: 'Kas masuk, kas keluar, pelunasan, dan pengembalian uang muncul di sini.',
+  noEntries: 'Kas masuk, kas keluar, pembayaran kasbon, dan pengembalian uang muncul di sini.',
   parts: {
     opening: 'Kas awal',
     sales: 'Penjualan tunai',
-    repayment: 'Pembayaran piutang',
+    repayment: 'Pembayaran kasbon',
     in: 'Kas masuk',
     refund: 'Pengembalian uang',
     out: 'Kas keluar',
@@ -31,7 +31,7 @@ export const cash: typeof english = {
     in: 'Kas masuk',
     out: 'Kas keluar',
     count: 'Hitung uang',
-    repayment: 'Pembayaran piutang',
+    repayment: 'Pembayaran kasbon',
     refund: 'Pengembalian uang',
   },
   form: {

@@ -9,7 +9,7 @@ export const selling: typeof english = {
     soldOut: 'Habis',
     inCart: '{{quantity}} di pesanan',
     pastStock: 'Ditambahkan, tetapi melebihi stok',
-    anyPrice: 'Harga bebas',
+    anyPrice: 'Isi sendiri',
     variant: 'Varian',
     standardVariant: 'Standar',
     chooseOne: '{{name}} · pilih 1',
@@ -19,9 +19,9 @@ export const selling: typeof english = {
     editing: 'Anda sedang mengubah pesanan {{number}}.',
     empty: {
       title: 'Belum ada yang dijual',
-      message: 'Tambahkan dagangan Anda, lalu akan muncul di sini.',
+      message: 'Tambahkan jualan Anda, lalu akan muncul di sini.',
       askOwner: 'Minta pemilik menambahkan menu. Anda tetap bisa memakai harga bebas.',
-      addProduct: 'Tambah produk pertama',
+      addProduct: 'Tambah produk',
     },
   },
   cart: {
@@ -40,7 +40,7 @@ export const selling: typeof english = {
     percent: 'Persen',
     note: 'Catatan',
     name: 'Nama',
-    customAmount: 'Item manual',
+    customAmount: 'Harga bebas',
     customName: 'Untuk apa? (opsional)',
     quantity: 'Jumlah',
     lineTotal: 'Harga',
@@ -50,9 +50,9 @@ export const selling: typeof english = {
     editLine: 'Ubah {{description}}',
     noLinesLeft: 'Pesanan ini sudah kosong. Tambahkan item, atau batalkan di tab Pesanan.',
     paidElsewhere:
-      'Pesanan {{number}} sudah dibayar di ponsel lain. Hanya item yang belum dibayar tetap di sini.',
+      'Pesanan {{number}} sudah dibayar di HP lain. Hanya item yang belum dibayar tetap di sini.',
     cancelledElsewhere:
-      'Pesanan {{number}} dibatalkan di ponsel lain. Hanya item yang Anda tambahkan tetap di sini.',
+      'Pesanan {{number}} dibatalkan di HP lain. Hanya item yang Anda tambahkan tetap di sini.',
     dismiss: 'Oke',
     nameSheet: {
       title: 'Nama pesanan',
@@ -101,13 +101,13 @@ export const selling: typeof english = {
     cancel: {
       label: 'Batalkan pesanan',
       title: 'Batalkan pesanan {{number}}?',
-      message: 'Ini tidak bisa diurungkan, dan dicatat di riwayat penghapusan.',
+      message: 'Tidak bisa diubah lagi, dan dicatat di Riwayat penghapusan.',
       confirm: 'Ya, batalkan',
       keep: 'Jangan',
       done: 'Pesanan {{number}} dibatalkan',
       reasons: {
         customerLeft: 'Pelanggan pergi',
-        mistake: 'Salah input',
+        mistake: 'Salah catat',
         soldOut: 'Habis',
       },
     },
@@ -145,15 +145,15 @@ export const selling: typeof english = {
     transferHint:
       'Periksa aplikasi bank Anda sebelum konfirmasi. Awning tidak bisa melihat rekening Anda.',
     ewalletHint:
-      'Periksa aplikasi dompet digital Anda sebelum konfirmasi. Awning tidak bisa melihat saldo Anda.',
+      'Periksa aplikasi e-wallet Anda sebelum konfirmasi. Awning tidak bisa melihat saldo Anda.',
     showQr: 'Tunjukkan kode QR',
     addQr: 'Tambah gambar QR Anda',
     qrPicture: 'Kode QR pembayaran warung',
-    scanHint: 'Pindai, masukkan nominal ini, lalu tunjukkan ke kasir.',
+    scanHint: 'Scan, masukkan nominal ini, lalu tunjukkan ke kasir.',
     customerName: 'Nama pelanggan',
     customerPlaceholder: 'Siapa yang akan membayar?',
-    customerRequired: 'Nama diperlukan untuk mencatat utang.',
-    alreadyOwes: '{{name}} masih berutang {{amount}}.',
+    customerRequired: 'Isi nama untuk mencatat kasbon.',
+    alreadyOwes: '{{name}} masih punya kasbon {{amount}}.',
     dueDate: 'Jatuh tempo (opsional)',
     noDueDate: 'Tanpa jatuh tempo',
     tomorrow: 'Besok',
@@ -171,7 +171,7 @@ export const selling: typeof english = {
   receipt: {
     title: 'Struk',
     changeToGive: 'Kembalian',
-    owedBy: 'Utang {{name}}',
+    owedBy: 'Kasbon {{name}}',
     paidExactly: 'Lunas, uang pas',
     recorded: 'Pembayaran dicatat',
     print: 'Cetak',

@@ -31,7 +31,7 @@ export const signIn: typeof english = {
   },
   deletion: {
     title: 'Pertahankan akun Anda?',
-    message: 'Akun ini dan semua data tokonya akan dihapus pada {{date}}.',
+    message: 'Akun ini dan semua data warungnya akan dihapus pada {{date}}.',
     keep: 'Pertahankan',
     leave: 'Nanti saja',
   },

@@ -39,7 +39,7 @@ export const staff: typeof english = {
     namePlaceholder: 'Misalnya Juru masak atau Pengawas',
     permissions: 'Yang boleh dilakukan',
     noPermissions: 'Tanpa izin',
-    ownerOnly: 'Info toko, referal, perangkat, dan akun tetap khusus pemilik.',
+    ownerOnly: 'Info warung, referal, daftar HP, dan akun tetap khusus pemilik.',
     grantLimit: 'Anda hanya bisa memberi izin yang Anda miliki sendiri.',
     delete: 'Hapus jabatan',
     deleteTitle: 'Hapus {{name}}?',
@@ -60,12 +60,12 @@ export const staff: typeof english = {
     canEditStock: {
       short: 'Stok',
       title: 'Mengubah stok',
-      hint: 'Tambah stok, barang rusak, dan koreksi',
+      hint: 'Stok masuk, terbuang, dan koreksi',
     },
     canViewReports: {
       short: 'Laporan',
       title: 'Melihat laporan',
-      hint: 'Omzet, laba, dan hitung kas',
+      hint: 'Omzet, untung, dan hitung kas',
     },
     canDelete: {
       short: 'Pembatalan',
@@ -84,7 +84,7 @@ export const staff: typeof english = {
     mismatch: 'PIN tidak sama. Ulangi dari awal.',
     progress: '{{entered}} dari {{total}} angka terisi',
     titleFor: 'PIN untuk {{name}}',
-    purpose: 'Berlaku di semua HP toko',
+    purpose: 'Berlaku di semua HP warung',
     set: 'Atur PIN',
     change: 'Ganti PIN',
     saved: 'PIN tersimpan',
