@@ -7,7 +7,8 @@ import {useLayout} from '../../../../hooks/useLayout';
 import {MAX_FONT_SCALE, RADII, TEXT_VARIANTS, type Colors} from '../../../../theme';
 
 export const TILE_GAP = 10;
-const NAME_LINE_COUNT = 2;
+const MIN_NAME_LINE_COUNT = 2;
+const MAX_NAME_LINE_COUNT = 5;
 
 interface TileProps extends Omit<TouchableProps, 'children' | 'style'> {
   name: string;
@@ -21,18 +22,18 @@ export function useTilePictureHeight(): number {
   return useLayout().isShort ? 56 : 74;
 }
 
-/** One cell of the grid. Every tile has the same height, whatever the length of its name. */
+/** One cell of the grid. Dishes often differ only in their last word, so a row grows to fit names. */
 export function Tile({name, caption, isHighlighted, children, ...touchableProps}: TileProps) {
   const styles = useStyles(createStyles);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const nameHeight = NAME_LINE_COUNT * TEXT_VARIANTS.secondaryStrong.lineHeight * fontScale;
+  const nameHeight = MIN_NAME_LINE_COUNT * TEXT_VARIANTS.secondaryStrong.lineHeight * fontScale;
   return (
     <Touchable {...touchableProps} style={[styles.tile, isHighlighted && styles.highlighted]}>
       <View>{children}</View>
       <View style={styles.text}>
         <AppText
           variant="secondaryStrong"
-          numberOfLines={NAME_LINE_COUNT}
+          numberOfLines={MAX_NAME_LINE_COUNT}
           style={{minHeight: nameHeight}}>
           {name}
         </AppText>
@@ -47,6 +48,7 @@ export function Tile({name, caption, isHighlighted, children, ...touchableProps}
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     tile: {
+      flexGrow: 1,
       gap: 6,
       margin: TILE_GAP / 2,
       padding: 6,
@@ -56,5 +58,5 @@ const createStyles = (colors: Colors) =>
       backgroundColor: colors.surface,
     },
     highlighted: {padding: 5, borderWidth: 2, borderColor: colors.primaryText},
-    text: {gap: 1, paddingLeft: 4, paddingBottom: 1},
+    text: {flexGrow: 1, justifyContent: 'space-between', gap: 1, paddingLeft: 4, paddingBottom: 1},
   });
