@@ -29,9 +29,12 @@ function readManifest(directory: string): Manifest {
   return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
 }
 
-/** Joins the lines of each paragraph, so that a phone can wrap them to its own width. */
+/** Drops rules and joins each paragraph's lines, so that a phone can wrap them to its own width. */
 function unwrapLines(text: string): string {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[-=]{3,}\s*$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map(paragraph => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }
 

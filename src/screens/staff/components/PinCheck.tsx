@@ -12,6 +12,7 @@ import {
 import {switchEmployee} from '../../../features/staff/thunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useCountdown} from '../../../hooks/useCountdown';
+import {useLayout} from '../../../hooks/useLayout';
 import {MAX_PIN_ATTEMPT_COUNT, PIN_LOCK_MS} from '../../../models/pin';
 import type {Employee} from '../../../models/types';
 import {usePinEntry} from '../usePinEntry';
@@ -45,6 +46,7 @@ export function PinCheck({
 }: PinCheckProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {isShort} = useLayout();
   const isSwitchedOut = useAppSelector(state => !selectActingEmployee(state));
   const remainingCount = useAppSelector(selectRemainingPinAttemptCount);
   const lockSeconds = useLockSeconds();
@@ -74,6 +76,8 @@ export function PinCheck({
       : undefined;
   }
 
+  const errorMessage = getErrorMessage();
+
   return (
     <Screen
       header={
@@ -90,7 +94,8 @@ export function PinCheck({
         />
       }
       footer={<Keypad {...keypadProps} isDisabled={isLocked} />}>
-      {isSwitchedOut && (
+      {/* On a small phone the error needs the banner's room. */}
+      {isSwitchedOut && !(isShort && errorMessage) && (
         <Banner icon="account-off-outline" message={t('staff.switch.switchedOut')} />
       )}
       <EmployeePicker
@@ -102,7 +107,7 @@ export function PinCheck({
         <PinPrompt
           title={t('staff.switch.enterPin', {name: selectedEmployee.name})}
           digitCount={digitCount}
-          error={getErrorMessage()}
+          error={errorMessage}
           isDisabled={isLocked}
         />
       </Column>
