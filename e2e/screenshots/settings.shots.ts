@@ -1,6 +1,5 @@
-import {randomUUID} from 'node:crypto';
-
 import {test} from '../harness/fixtures';
+import {openRejections} from '../harness/openRejections';
 
 test('settings', async ({device, capture}) => {
   await device.openStore({name: 'Warung Bu Sri'});
@@ -48,12 +47,7 @@ test('sync status', async ({device, capture}) => {
 
 test('sync status with 2,000 rejections', async ({device, capture}) => {
   await device.openStore();
-  await device.setSwitches({isRefusing: true});
-  const drafts = Array.from({length: 2000}, (_, index) => ({id: randomUUID(), name: `Shelf ${index + 1}`}));
-  await device.dispatch('saveCategories', drafts);
-  await device.dispatch('syncNow');
-  await device.navigate('SyncStatus');
-  await device.getText('Category · Shelf 1').waitFor();
+  await openRejections(device, 2000);
   await device.page.mouse.move(195, 600);
   await device.page.mouse.wheel(0, 1_000_000);
   await capture('sync-many-rejected');

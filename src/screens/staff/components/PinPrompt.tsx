@@ -46,10 +46,10 @@ export function PinPrompt({title, digitCount, hint, error, isDisabled}: PinPromp
         role="img"
         aria-label={t('staff.pin.progress', {entered: digitCount, total: PIN_LENGTH})}
         style={[styles.cells, isDisabled && styles.disabled]}>
-        <Row gap={CELL_GAP} style={StyleSheet.absoluteFill}>
+        <Row gap={CELL_GAP} align="stretch" style={StyleSheet.absoluteFill}>
           {CELL_INDEXES.map(index => {
             const backgroundColor = index === activeIndex ? colors.primaryTint : colors.surface;
-            return <View key={index} style={[styles.cellFill, cellSize, {backgroundColor}]} />;
+            return <View key={index} style={[styles.cellFill, {backgroundColor}]} />;
           })}
         </Row>
         <View aria-hidden>
@@ -82,7 +82,7 @@ export function PinPrompt({title, digitCount, hint, error, isDisabled}: PinPromp
 const styles = StyleSheet.create({
   cells: {pointerEvents: 'none'},
   disabled: {opacity: 0.4},
-  cellFill: {borderRadius: RADII.field},
+  cellFill: {flex: 1, borderRadius: RADII.field},
   inputs: {gap: CELL_GAP},
   input: {
     margin: 0,
