@@ -5,6 +5,19 @@ export type ParseResult<Failure extends string = DecimalError> =
 
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
+/** Uses English for a locale that is malformed, or that this phone writes in other digits. */
+function createNumberFormat(locale: string, options: Intl.NumberFormatOptions): Intl.NumberFormat {
+  try {
+    const numberFormat = new Intl.NumberFormat(locale, {...options, numberingSystem: 'latn'});
+    // Hermes on iOS accepts `numberingSystem` and ignores it.
+    return numberFormat.format(1).includes('1')
+      ? numberFormat
+      : new Intl.NumberFormat('en', options);
+  } catch {
+    return new Intl.NumberFormat('en', options);
+  }
+}
+
 /** Returns a cached formatter, because constructing one takes milliseconds on Android. */
 export function getNumberFormat(
   locale: string,
@@ -13,7 +26,7 @@ export function getNumberFormat(
   const key = locale + JSON.stringify(options);
   let numberFormat = numberFormats.get(key);
   if (!numberFormat) {
-    numberFormat = new Intl.NumberFormat(locale, {...options, numberingSystem: 'latn'});
+    numberFormat = createNumberFormat(locale, options);
     numberFormats.set(key, numberFormat);
   }
   return numberFormat;
