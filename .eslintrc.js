@@ -99,7 +99,36 @@ const PHONE_SYNTAX = [
       "CallExpression[callee.object.name='Platform'] Property[key.name='web']",
     message: 'The app has no browser-only branch. Hand in a stand-in from dev/.',
   },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ScrollView|FlashList)$/]' +
+      ":not(:has(JSXAttribute[name.name='keyboardShouldPersistTaps']))",
+    message:
+      'Set keyboardShouldPersistTaps="handled". Otherwise the first tap only closes the keyboard, ' +
+      'even in a sheet that the list renders.',
+  },
+  {
+    selector: "JSXOpeningElement[name.name='Rect'] > JSXAttribute[value.value=/%$/]",
+    message: 'Android keeps the first size of a percentage shape. Use the units of a viewBox.',
+  },
 ];
+const PHONE_IMPORTS = {
+  paths: [
+    'react-dom',
+    'react-native-web',
+    {
+      name: 'react-native',
+      importNames: ['KeyboardAvoidingView'],
+      message: 'It ignores a keyboard that is already open. Use Screen, Sheet or KeyboardSafeArea.',
+    },
+  ],
+  patterns: [
+    {
+      group: ['xlsx', '**/workbook'],
+      message: 'xlsx is slow to evaluate. Load models/export/workbook with import() on first use.',
+    },
+  ],
+};
 
 module.exports = {
   root: true,
@@ -141,10 +170,14 @@ module.exports = {
       rules: {
         'import/no-nodejs-modules': 'error',
         'no-restricted-globals': ['error', ...PHONE_GLOBALS],
-        'no-restricted-imports': ['error', 'react-dom', 'react-native-web'],
+        'no-restricted-imports': ['error', PHONE_IMPORTS],
         'no-restricted-properties': ['error', ...PHONE_PROPERTIES],
         'no-restricted-syntax': ['error', ...PHONE_SYNTAX],
       },
+    },
+    {
+      files: ['src/models/export/workbook.ts'],
+      rules: {'no-restricted-imports': ['error', {paths: PHONE_IMPORTS.paths}]},
     },
     {
       files: ['src/**/*.web.*'],

@@ -6,6 +6,7 @@ import type {AppLifecycle, Services} from '../../src/services/types';
 import {openWebSocket} from '../../src/services/webSocket';
 import {createSwitchedAdapter, openSilentSocket} from '../fakeServer/switches';
 import {createStandInPrinter} from '../printer/createStandInPrinter';
+import {createStandInBackButton} from '../standIns/backButton';
 import {openIndexedDatabase} from '../standIns/browser/indexedDatabase';
 import {createDatabasePhotoFiles} from '../standIns/browser/photoFiles';
 import {browserDocumentPicker, createBrowserPhotoPicker} from '../standIns/browser/pickers';
@@ -75,6 +76,7 @@ export function createPreviewServices(query: URLSearchParams, switches: PreviewS
     photoPicker: createBrowserPhotoPicker(() => switches.getState().isPhotoAccessDenied),
     documentPicker: browserDocumentPicker,
     shareSheet: createRecordingShareSheet(),
+    backButton: createStandInBackButton(),
     clipboard: createMemoryClipboard(),
     pdfRenderer: createTextPdfRenderer(),
     printer: createStandInPrinter(systemClock),

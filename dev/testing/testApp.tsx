@@ -12,6 +12,7 @@ import {createFakeServer, type FakeServer} from '../fakeServer/createFakeServer'
 import {createFakeServerAdapter} from '../fakeServer/httpAdapter';
 import {createSwitchedAdapter, openSilentSocket, type ServerSwitches} from '../fakeServer/switches';
 import {createStandInPrinter} from '../printer/createStandInPrinter';
+import {createStandInBackButton} from '../standIns/backButton';
 import {createMemoryClipboard} from '../standIns/clipboard';
 import {createStandInServices} from '../standIns/coreServices';
 import {DatePickerSheet} from '../standIns/DatePickerSheet';
@@ -78,6 +79,7 @@ function createTestServices(
       pickSpreadsheet: async (): Promise<DocumentPickResult> => ({status: 'cancelled'}),
     },
     shareSheet: createRecordingShareSheet(),
+    backButton: createStandInBackButton(),
     clipboard: createMemoryClipboard(),
     pdfRenderer: createTextPdfRenderer(),
     printer: createStandInPrinter(coreServices.clock),

@@ -12,14 +12,15 @@ export function GradientCard({children, style, ...viewProps}: ViewProps) {
   return (
     <View {...viewProps} style={[styles.card, {backgroundColor: colors.primary}, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
+        {/* Android caches the path of a shape with percentage sizes, even when the card resizes. */}
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
               <Stop offset="0" stopColor={colors.primary} />
               <Stop offset="1" stopColor={colors.primaryDeep} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          <Rect width={100} height={100} fill={`url(#${gradientId})`} />
         </Svg>
       </View>
       <View style={styles.content}>{children}</View>

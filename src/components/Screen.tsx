@@ -1,18 +1,12 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, type ReactNode} from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {ScrollView, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useStyles} from '../context/ThemeContext';
 import {useBottomPadding} from '../hooks/useBottomPadding';
 import {MAX_CONTENT_WIDTH, SCREEN_MARGIN, type Colors} from '../theme';
+import {KeyboardSafeArea} from './KeyboardSafeArea';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -45,7 +39,7 @@ export function Screen({
   const contentInset = footer || isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardSafeArea style={styles.screen}>
       <View
         style={[
           styles.fill,
@@ -70,7 +64,7 @@ export function Screen({
           ) : null}
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeArea>
   );
 }
 

@@ -1,7 +1,7 @@
 import {Picker} from '@react-native-picker/picker';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {useStyles} from '../context/ThemeContext';
 import {FONTS, type Colors} from '../theme';
@@ -74,7 +74,7 @@ export function SelectField<Value extends string>({
           </Sheet>
         </>
       ) : (
-        picker
+        <View style={StyleSheet.absoluteFill}>{picker}</View>
       )}
     </Field>
   );
@@ -83,6 +83,7 @@ export function SelectField<Value extends string>({
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     value: {flex: 1},
-    invisible: {position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', opacity: 0},
+    // TalkBack skips a view whose opacity is 0.
+    invisible: {width: '100%', height: '100%', opacity: 0.01},
     wheelItem: {fontFamily: FONTS.medium, color: colors.text},
   });

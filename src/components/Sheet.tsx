@@ -1,14 +1,6 @@
-import {useEffect, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  PanResponder,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Keyboard, Pressable, ScrollView, StyleSheet, View, type ViewProps} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -18,6 +10,8 @@ import {useBottomPadding} from '../hooks/useBottomPadding';
 import {MOTION_DURATION_MS, RADII, SCREEN_MARGIN, type Colors} from '../theme';
 import {Header, type HeaderProps} from './Header';
 import {IconButton} from './IconButton';
+import {KeyboardSafeArea} from './KeyboardSafeArea';
+import {SheetWindow} from './SheetWindow';
 import {ToastHost} from './ToastHost';
 
 const ENTRY_OFFSET = 120;
@@ -40,15 +34,26 @@ export function Sheet({isOpen, ...contentProps}: SheetProps) {
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => contentProps.onClose()}>
+    <SheetWindow onBackPress={contentProps.onClose}>
       <SheetContent {...contentProps} />
-    </Modal>
+    </SheetWindow>
   );
+}
+
+/** A `Modal` claims any touch that nothing inside it claims at the start, and then keeps its moves. */
+function useDownwardSwipe(onSwipe: () => void): ViewProps {
+  const startY = useRef(0);
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant({nativeEvent}) {
+      startY.current = nativeEvent.pageY;
+    },
+    onResponderRelease({nativeEvent}) {
+      if (nativeEvent.pageY - startY.current > DISMISS_DRAG_DISTANCE) {
+        onSwipe();
+      }
+    },
+  };
 }
 
 function SheetContent({
@@ -68,14 +73,18 @@ function SheetContent({
   const panelStyle = useAnimatedStyle(() => ({
     transform: [{translateY: (1 - progress.get()) * ENTRY_OFFSET}],
   }));
-  const swipeResponder = PanResponder.create({
-    onMoveShouldSetPanResponder: (_, gesture) => gesture.dy > 8,
-    onPanResponderRelease: (_, gesture) => gesture.dy > DISMISS_DRAG_DISTANCE && onClose(),
-  });
+  const swipeHandlers = useDownwardSwipe(onClose);
 
   useEffect(() => {
     progress.set(withTiming(1, {duration: MOTION_DURATION_MS}));
   }, [progress]);
+
+  // A keyboard that stayed open would type into the field behind the sheet.
+  useEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
 
   return (
     <GestureHandlerRootView style={styles.fill}>
@@ -83,7 +92,7 @@ function SheetContent({
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardSafeArea style={styles.fill}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -93,7 +102,7 @@ function SheetContent({
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.panel, {paddingBottom: bottomPadding}, panelStyle]}>
-          <View {...swipeResponder.panHandlers}>
+          <View testID="sheet-header" {...swipeHandlers}>
             <View style={styles.handle} />
             <Header
               {...headerProps}
@@ -114,7 +123,7 @@ function SheetContent({
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardSafeArea>
       <ToastHost isInSheet />
     </GestureHandlerRootView>
   );

@@ -1,4 +1,4 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {useImperativeHandle, useRef, useState, type ReactNode, type Ref} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 
 import {useTheme} from '../context/ThemeContext';
@@ -6,6 +6,7 @@ import {FIELD_HEIGHT, FONTS, MAX_FONT_SCALE} from '../theme';
 import {AppText} from './AppText';
 import {Field, type FieldProps} from './Field';
 import {Icon, type IconName} from './Icon';
+import {useAutoFocus} from './useAutoFocus';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -17,6 +18,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 }
 
 export function TextField({
+  ref,
+  autoFocus,
   label,
   isLabelHidden,
   error,
@@ -34,6 +37,10 @@ export function TextField({
 }: TextFieldProps) {
   const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
+
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   return (
     <Field
       {...{label, isLabelHidden, error, hint, flex, counter, isFocused}}
@@ -45,6 +52,8 @@ export function TextField({
         </AppText>
       ) : null}
       <TextInput
+        ref={inputRef}
+        autoFocus={isFocusedOnMount}
         aria-label={label}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

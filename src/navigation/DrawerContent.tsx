@@ -65,7 +65,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps) {
           ))}
         </Column>
       </GradientCard>
-      <ScrollView contentContainerStyle={styles.entries}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.entries}>
         {DRAWER_ENTRIES.filter(entry => canOpen(entry.route)).map(
           ({route, labelKey, icon, Badge}) => (
             <ListRow

@@ -3,9 +3,11 @@ import {
   StackActions,
   useNavigation,
   useRoute,
+  type NavigationAction,
   type RouteProp,
 } from '@react-navigation/native';
 import {useMemo} from 'react';
+import {Keyboard} from 'react-native';
 
 import {isTabName} from './tabs';
 import type {RouteName, RouteParams} from './types';
@@ -26,21 +28,26 @@ export function createNavigateAction(...[name, params]: RouteTarget) {
 
 export function useAppNavigation() {
   const navigation = useNavigation();
-  return useMemo(
-    () => ({
-      navigate: (...target: RouteTarget) => navigation.dispatch(createNavigateAction(...target)),
+  return useMemo(() => {
+    /** Android would leave the keyboard open over the next screen. */
+    function dispatchAction(action: NavigationAction) {
+      Keyboard.dismiss();
+      navigation.dispatch(action);
+    }
+
+    return {
+      navigate: (...target: RouteTarget) => dispatchAction(createNavigateAction(...target)),
       /** Replaces the current stack screen with another. */
       replace: (...[name, params]: RouteTarget) =>
-        navigation.dispatch(StackActions.replace(name, params)),
-      popToTabs: () => navigation.dispatch(StackActions.popToTop()),
+        dispatchAction(StackActions.replace(name, params)),
+      popToTabs: () => dispatchAction(StackActions.popToTop()),
       goBack() {
         if (navigation.canGoBack()) {
-          navigation.goBack();
+          dispatchAction(CommonActions.goBack());
         }
       },
-    }),
-    [navigation],
-  );
+    };
+  }, [navigation]);
 }
 
 export function useRouteParams<Name extends RouteName>(): RouteParams[Name] {

@@ -35,6 +35,12 @@ export interface AppLifecycle {
   subscribeToForeground(listener: () => void): Unsubscribe;
 }
 
+/** Android's back button or gesture. iOS has none. */
+export interface BackButton {
+  /** Calls `listener` in place of the navigator's own handler. */
+  intercept(listener: () => void): Unsubscribe;
+}
+
 export interface SocketOptions {
   url: string;
   protocols: string[];
@@ -150,6 +156,7 @@ export interface CoreServices {
 
 /** Everything that the app takes from the phone. `index.js` supplies the native implementations. */
 export interface Services extends CoreServices {
+  backButton: BackButton;
   photoPicker: PhotoPicker;
   documentPicker: DocumentPicker;
   shareSheet: ShareSheet;

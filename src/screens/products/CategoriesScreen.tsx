@@ -86,6 +86,7 @@ export function CategoriesScreen() {
           keyExtractor={category => category.id}
           renderItem={renderCategory}
           maintainVisibleContentPosition={{disabled: true}}
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <AppText variant="secondary" style={styles.hint}>

@@ -105,6 +105,7 @@ function StockHistory({product}: {product: Product}) {
         data={movements}
         keyExtractor={movement => movement.id}
         maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         onEndReached={paging.loadMore}
         ListFooterComponentStyle={styles.footer}

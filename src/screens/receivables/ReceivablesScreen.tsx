@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {Chip, Column, IconButton, Row, Screen, SearchField, StackHeader} from '../../components';
+import {useBackButton} from '../../hooks/useBackButton';
 import {useToday} from '../../hooks/useToday';
 import {selectReceivableTotals} from '../../features/receivables/selectors';
 import {useAppSelector} from '../../hooks/redux';
@@ -21,6 +22,7 @@ export function ReceivablesScreen() {
   const [status, setStatus] = useState<'open' | 'closed'>('open');
   const [search, setSearch] = useState<string>();
   const isSearching = search !== undefined;
+  useBackButton(isSearching, () => setSearch(undefined));
   const List = status === 'open' ? CustomerList : ClosedReceivableList;
   const customerCount = t('receivables.customerCount', {count: totals.customerCount});
   const overdueAmount = t('receivables.overdueAmount', {

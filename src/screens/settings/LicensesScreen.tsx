@@ -15,6 +15,7 @@ export function LicensesScreen() {
       <FlashList
         data={LICENSES}
         keyExtractor={entry => entry.name}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <AppText variant="secondary" style={styles.intro}>

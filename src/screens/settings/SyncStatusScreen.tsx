@@ -61,6 +61,7 @@ export function SyncStatusScreen() {
         data={records}
         keyExtractor={record => record.recordId}
         maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap={12}>

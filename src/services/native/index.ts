@@ -6,6 +6,7 @@ import {systemRandom} from '../systemRandom';
 import type {Services} from '../types';
 import {openWebSocket} from '../webSocket';
 import {appLifecycle} from './appLifecycle';
+import {backButton} from './backButton';
 import {DatePicker} from './DatePicker';
 import {deviceInfo} from './deviceInfo';
 import {documentPicker} from './documentPicker';
@@ -29,6 +30,7 @@ export function createNativeServices(serverUrl: string): Services {
     network: createNetworkMonitor(appLifecycle),
     lifecycle: appLifecycle,
     device: deviceInfo,
+    backButton,
     photoPicker,
     documentPicker,
     shareSheet,

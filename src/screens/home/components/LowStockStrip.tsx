@@ -35,6 +35,7 @@ export function LowStockStrip() {
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.strip}>
           {products.slice(0, MAX_TILE_COUNT).map(product => (
             <LowStockTile key={product.id} product={product} onPress={openLowStock} />

@@ -115,6 +115,7 @@ export function ReviewStep({readingProps, failure, onImport, ...stepProps}: Revi
         renderItem={renderItem}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </StepScreen>

@@ -48,7 +48,7 @@ export function CartPanel() {
         subtitle={t('common.itemCount', {count: countItems(cart.lines)})}
         actions={<ClearCartButton cart={cart} />}
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <CartLines cart={cart} />
       </ScrollView>
       <Column gap={8} style={styles.content}>

@@ -119,6 +119,7 @@ export function OrdersScreen() {
           keyExtractor={order => order.id}
           renderItem={({item}) => <OrderCard order={item} actions={actions} />}
           maintainVisibleContentPosition={{disabled: true}}
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />
       )}

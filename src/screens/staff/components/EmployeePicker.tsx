@@ -60,6 +60,7 @@ export function EmployeePicker({employees, selectedId, onSelect}: EmployeePicker
       aria-label={t('staff.title')}
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.options}>
       {employees.map(employee => (
         <EmployeeOption

@@ -15,6 +15,7 @@ import {
   SearchField,
   Sheet,
 } from '../../../components';
+import {useBackButton} from '../../../hooks/useBackButton';
 import {useToday} from '../../../hooks/useToday';
 import {MAX_NAME_LENGTH} from '../../../models/limits';
 import type {SaleKind} from '../../../models/saleFilter';
@@ -35,6 +36,8 @@ export function FilterBar({controls}: {controls: ListControls}) {
   const [isKindSheetOpen, setIsKindSheetOpen] = useState(false);
   const {selection, setSelection, kind, setKind, searchText, setSearchText} = controls;
   const isSearching = searchText !== undefined;
+
+  useBackButton(isSearching, () => setSearchText(undefined));
 
   function getKindLabel(option: SaleKind): string {
     return option === 'all' || option === 'paidTwice'

@@ -12,6 +12,7 @@ import {
 import {selectCart} from '../../../../features/cart/selectors';
 import {selectIsOffline} from '../../../../features/sync/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
+import {useBackButton} from '../../../../hooks/useBackButton';
 import {SCREEN_MARGIN} from '../../../../theme';
 import {useCartTitle} from '../../cart/useCartTitle';
 
@@ -26,6 +27,8 @@ export function CashierHeader({search, onSearchChange}: CashierHeaderProps) {
   const cartTitle = useCartTitle();
   const orderName = useAppSelector(state => selectCart(state).name);
   const isOffline = useAppSelector(selectIsOffline);
+
+  useBackButton(search !== undefined, () => onSearchChange(undefined));
 
   if (search !== undefined) {
     return (
