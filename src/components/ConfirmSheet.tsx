@@ -1,14 +1,13 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {MAX_NOTE_LENGTH} from '../models/limits';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Chip} from './Chip';
 import {Sheet} from './Sheet';
 import {Row} from './Stack';
 import {TextField} from './TextField';
-
-const MAX_REASON_LENGTH = 500;
 
 interface ConfirmSheetProps {
   isOpen: boolean;
@@ -90,7 +89,7 @@ function OpenConfirmSheet({
           label={t(reason === 'required' ? 'common.reason' : 'common.optionalReason')}
           value={reasonText}
           onChangeText={setReasonText}
-          maxLength={MAX_REASON_LENGTH}
+          maxLength={MAX_NOTE_LENGTH}
           error={wasSubmitted && isReasonMissing ? t('common.reasonRequired') : undefined}
         />
       )}

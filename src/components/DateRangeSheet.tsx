@@ -5,10 +5,10 @@ import {useDateFormat} from '../i18n/useDateFormat';
 import {countDays} from '../models/businessDate';
 import {
   DATE_RANGE_PRESETS,
-  MAX_RANGE_DAY_COUNT,
   resolveDateRange,
   type DateRangeSelection,
 } from '../models/dateRangePresets';
+import {MAX_RANGE_DAY_COUNT} from '../models/limits';
 import {Button} from './Button';
 import {Chip} from './Chip';
 import {DateField} from './DateField';

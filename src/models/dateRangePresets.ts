@@ -14,8 +14,6 @@ export type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
 /** A preset follows the current date, while a custom range is fixed. */
 export type DateRangeSelection = DateRangePreset | DateRange;
 
-export const MAX_RANGE_DAY_COUNT = 5 * 365 + 1;
-
 export function resolveDateRange(selection: DateRangeSelection, today: string): DateRange {
   const yesterday = shiftDate(today, -1);
   const lastMonthEnd = shiftDate(getMonthStart(today), -1);

@@ -12,9 +12,14 @@ export const MAX_UNIT_PRICE = 900_000_000;
 export const MAX_AMOUNT = 10_000_000_000_000;
 export const MAX_QUANTITY_THOUSANDTHS = 9_999_000;
 export const MAX_STOCK_THOUSANDTHS = 999_999_999_000;
+export const MAX_DELTA_THOUSANDTHS = 2 * MAX_STOCK_THOUSANDTHS;
 export const MAX_STORE_NAME_LENGTH = 60;
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_PHOTO_BYTE_COUNT = 500_000;
 export const MAX_FREE_EMPLOYEE_COUNT = 3;
 export const MAX_FREE_EXPORT_DAY_COUNT = 31;
+/** Five years with two leap days. */
+export const MAX_RANGE_DAY_COUNT = 5 * 365 + 2;
+export const MIN_YEAR = 1900;
+export const MAX_YEAR = 2999;

@@ -9,12 +9,10 @@ import (
 	"awning/server/internal/pos"
 )
 
-const maxPhotoBytes = 500_000
-
 func (h *handler) UploadPhoto(ctx context.Context, request UploadPhotoRequestObject) (UploadPhotoResponseObject, error) {
 	content := request.Body.Base64
-	if len(content) > maxPhotoBytes {
-		return nil, pos.Errorf(api.ErrorCodePayloadTooLarge, "photo must be at most %d bytes, got %d", maxPhotoBytes, len(content))
+	if len(content) > pos.MaxPhotoBytes {
+		return nil, pos.Errorf(api.ErrorCodePayloadTooLarge, "photo must be at most %d bytes, got %d", pos.MaxPhotoBytes, len(content))
 	}
 	// The bytes decide the type, because galleries often label a resized image wrongly.
 	contentType := api.PhotoContentType(http.DetectContentType(content))

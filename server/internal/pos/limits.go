@@ -7,6 +7,7 @@ const (
 	MaxNameLength          = 80
 	MaxVariantsPerProduct  = 50
 	MaxStockThousandths    = 999_999_999_000
+	MaxPhotoBytes          = 500_000
 	MaxPushRowCount        = 500
 	maxNoteLength          = 500
 	maxStoreNameLength     = 60
@@ -17,6 +18,10 @@ const (
 	maxLineIDCount         = 1000
 	maxTransactionsPerSale = 10
 	maxUtcOffsetMinutes    = 840
+
+	maxModifierGroupsPerProduct = 20
+	maxOptionsPerModifierGroup  = 50
+	maxModifiersPerLine         = 50
 )
 
 // Limits of one store. They refuse catalog and order saves, never a sale.

@@ -51,7 +51,7 @@ func (v *validator) checkCategory(category *api.Category) {
 func (v *validator) checkModifierGroup(group *api.ModifierGroup) {
 	v.checkID("id", &group.ID)
 	v.checkName("name", &group.Name)
-	v.checkItemCount("options", len(group.Options), 1, 50)
+	v.checkItemCount("options", len(group.Options), 1, maxOptionsPerModifierGroup)
 	for _, option := range group.Options {
 		v.checkID("options.id", &option.ID)
 		v.checkName("options.name", &option.Name)
@@ -80,7 +80,7 @@ func (v *validator) checkProduct(product *api.Product) {
 		v.fail("unitLabel %.20q is not a unit of unitType %.20q", product.UnitLabel, product.UnitType)
 	}
 	v.checkRange("lowStockThousandths", product.LowStockThousandths, 0, MaxStockThousandths)
-	v.checkItemCount("modifierGroupIds", len(product.ModifierGroupIds), 0, 20)
+	v.checkItemCount("modifierGroupIds", len(product.ModifierGroupIds), 0, maxModifierGroupsPerProduct)
 	v.checkTime("updatedAt", &product.UpdatedAt)
 
 	v.checkItemCount("variants", len(product.Variants), 0, MaxVariantsPerProduct)

@@ -60,7 +60,7 @@ func (v *validator) checkLine(line *api.Line) {
 	v.checkName("lines.name", &line.Name)
 	v.checkName("lines.variantName", line.VariantName)
 	modifierNames := GetValueOrZero(line.ModifierNames)
-	v.checkItemCount("lines.modifierNames", len(modifierNames), 0, 50)
+	v.checkItemCount("lines.modifierNames", len(modifierNames), 0, maxModifiersPerLine)
 	for index := range modifierNames {
 		v.checkName("lines.modifierNames", &modifierNames[index])
 	}
