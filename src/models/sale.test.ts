@@ -20,6 +20,11 @@ test.each([
   ['too little cash', [{method: 'cash', amount: 5000, cashReceived: 4000}], 'invalidPayment'],
   ['a debt without a customer', [{method: 'receivable', amount: 5000}], 'invalidName'],
   [
+    'a due date in the year 3000',
+    [{method: 'receivable', amount: 5000, customerName: 'Budi', dueDate: '3000-01-01'}],
+    'invalidPayment',
+  ],
+  [
     'two debts',
     Array(2).fill({method: 'receivable', amount: 2500, customerName: 'Budi'}),
     'invalidPayment',

@@ -1,6 +1,6 @@
 import {sumBy} from '../utils/collections';
 import {ActionError, assertInRange} from './actionError';
-import {MAX_AMOUNT, MAX_TRANSACTIONS_PER_SALE} from './limits';
+import {MAX_AMOUNT, MAX_TRANSACTIONS_PER_SALE, MAX_YEAR, MIN_YEAR} from './limits';
 import {compareText, requireName} from './text';
 import type {PaymentMethod, Sale, Transaction} from './types';
 
@@ -84,6 +84,9 @@ function validateTransaction(transaction: Transaction): Transaction {
       assertInRange('invalidPayment', cashReceived, amount, MAX_AMOUNT);
       return {method, amount, cashReceived};
     case 'receivable':
+      if (dueDate !== undefined) {
+        assertInRange('invalidPayment', new Date(dueDate).getUTCFullYear(), MIN_YEAR, MAX_YEAR);
+      }
       return {method, amount, customerName: requireName(customerName), dueDate};
     default:
       return {method, amount};

@@ -69,3 +69,9 @@ test('replaces the opening cash with a later entry', async () => {
 
   expect(await readExpectedCash()).toBe(80_000);
 });
+
+test('refuses a count without the expected amount, which the server would reject', async () => {
+  await expect(
+    device.dispatch(recordCashEntry({kind: 'count', amount: 5000})),
+  ).rejects.toMatchObject({code: 'invalidAmount'});
+});

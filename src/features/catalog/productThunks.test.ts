@@ -1,7 +1,7 @@
 import {addProduct} from '../../../dev/testing/actions';
 import {actWithPermissions} from '../../../dev/testing/actWithPermissions';
-import {startOfflineDevice} from '../../../dev/testing/offlineDevice';
-import {MAX_PRODUCT_COUNT} from '../../models/limits';
+import {receiveChanges, startOfflineDevice} from '../../../dev/testing/offlineDevice';
+import {MAX_DELTA_THOUSANDTHS, MAX_PRODUCT_COUNT} from '../../models/limits';
 import {createProductDraft} from '../../models/product';
 import {deletionLogs} from '../../storage/collections';
 import {createRange} from '../../utils/collections';
@@ -33,6 +33,17 @@ test('refuses the product past the limit of 2,000', async () => {
   await device.dispatch(saveProducts(inputs));
 
   await expect(device.dispatch(addProduct())).rejects.toMatchObject({code: 'productLimit'});
+});
+
+test('refuses a stock count whose movement the server would reject', async () => {
+  const id = await device.dispatch(addProduct({stock: 1}));
+  await device.dispatch(
+    receiveChanges({stockLevels: [{id, quantityThousandths: MAX_DELTA_THOUSANDTHS + 1000}]}),
+  );
+
+  await expect(device.dispatch(addProduct({id, stock: 0}))).rejects.toMatchObject({
+    code: 'invalidStock',
+  });
 });
 
 test('a stock count needs canEditStock as well', async () => {

@@ -1,5 +1,10 @@
 import {assertInRange} from '../../models/actionError';
-import {MAX_PRODUCT_COUNT, MAX_STOCK_THOUSANDTHS, MAX_VARIANT_COUNT} from '../../models/limits';
+import {
+  MAX_DELTA_THOUSANDTHS,
+  MAX_PRODUCT_COUNT,
+  MAX_STOCK_THOUSANDTHS,
+  MAX_VARIANT_COUNT,
+} from '../../models/limits';
 import {validateProduct, type ProductDraft} from '../../models/product';
 import {applyStockDeltas, toStockDelta, type StockLevels} from '../../models/stock';
 import {toOptionalNote} from '../../models/text';
@@ -23,11 +28,13 @@ function createCountMovements(
   const levels = selectStockLevels(state);
   const movements = Object.entries(stockCounts).map(([stockId, count]): StockMovement => {
     assertInRange('invalidStock', count, -MAX_STOCK_THOUSANDTHS, MAX_STOCK_THOUSANDTHS);
+    const deltaThousandths = count - (levels[stockId] ?? 0);
+    assertInRange('invalidStock', Math.abs(deltaThousandths), 0, MAX_DELTA_THOUSANDTHS);
     return {
       id: createId(),
       productId: product.id,
       variantId: stockId === product.id ? undefined : stockId,
-      deltaThousandths: count - (levels[stockId] ?? 0),
+      deltaThousandths,
       reason: stockId in levels || count < 0 ? 'correction' : 'restock',
       employeeId: stamp.employeeId,
       at: stamp.at,
