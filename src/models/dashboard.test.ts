@@ -61,3 +61,17 @@ test('the lowest stock is named after its variant', () => {
     quantityThousandths: 1000,
   });
 });
+
+test("the lowest stock is not the product's empty level that no sale draws on", () => {
+  const product = {
+    id: 'tea',
+    name: 'Tea',
+    tracksStock: true,
+    variants: [{id: 'large', name: 'Large', tracksStock: true}],
+  };
+
+  expect(findLowestStock(product, {large: 2000})).toEqual({
+    name: 'Tea, Large',
+    quantityThousandths: 2000,
+  });
+});

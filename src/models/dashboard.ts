@@ -1,6 +1,6 @@
 import {sumBy} from '../utils/collections';
 import {CUSTOM_AMOUNT_KEY, type DayTotals, type ProductTotalsByKey} from './daySummary';
-import {listStockIds, type StockLevels} from './stock';
+import {findLowestStockId, type StockLevels} from './stock';
 import type {Product, UnitLabel} from './types';
 
 const HOURS_PER_DAY = 24;
@@ -69,9 +69,7 @@ export function listTopProducts(
 
 /** Returns the product's lowest stock, named after its variant when it is a variant's. */
 export function findLowestStock(product: Product, levels: StockLevels) {
-  const [stockId = product.id] = listStockIds(product).sort(
-    (a, b) => (levels[a] ?? 0) - (levels[b] ?? 0),
-  );
+  const stockId = findLowestStockId(product, levels) ?? product.id;
   const variant = product.variants.find(({id}) => id === stockId);
   return {
     name: variant ? `${product.name}, ${variant.name}` : product.name,
