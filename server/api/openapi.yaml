@@ -462,7 +462,7 @@ components:
 
     Store:
       type: object
-      description: The currency, its exponent and the locale are locked after the first product.
+      description: The currency, its exponent and the locale are locked after the first product, order, sale or cash entry.
       required: [name, receiptFooter, currency, currencyExponent, locale, dayStartHour, tracksPreparation, updatedAt]
       properties:
         name: {type: string, minLength: 1, maxLength: 60}

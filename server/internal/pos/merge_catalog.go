@@ -56,7 +56,6 @@ func (w *workspace) mergeProduct(pushed api.Product) *rejection {
 	}
 
 	updated := w.getCounts()
-	updated.IsCurrencyLocked = true
 	updated.VariantCount += len(pushed.Variants) - len(GetValueOrZero(stored).Variants)
 	if stored == nil {
 		updated.ProductCount++
@@ -68,6 +67,7 @@ func (w *workspace) mergeProduct(pushed api.Product) *rejection {
 		return newRejection(api.RejectionCodeLimitExceeded, "a store holds at most %d variants, got %d", MaxVariantCount, updated.VariantCount)
 	}
 	w.putCounts(updated)
+	w.lockCurrency()
 
 	pushed.DeletedAt = nil
 	pushed.UpdatedAt = w.clampTime(pushed.UpdatedAt)

@@ -16,6 +16,7 @@ func (w *workspace) saveOrder(save api.OrderSave) *rejection {
 	case isNew && w.getCounts().OpenOrderCount >= maxOpenOrderCount:
 		return newRejection(api.RejectionCodeLimitExceeded, "a store holds at most %d open orders", maxOpenOrderCount)
 	case isNew:
+		w.lockCurrency()
 		order = w.createOpenOrder(pushed)
 	case !w.isOrderFinal(order) && !pushed.UpdatedAt.Before(order.UpdatedAt):
 		order.Name, order.Note, order.Discount = pushed.Name, pushed.Note, pushed.Discount

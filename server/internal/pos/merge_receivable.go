@@ -92,5 +92,6 @@ func (w *workspace) recordCashEntry(entry api.CashEntry) {
 		w.touchRecord(KindCashEntry, entry.ID)
 		return
 	}
+	w.lockCurrency()
 	w.putRecord(Record{Key: Key{KindCashEntry, entry.ID}, Value: &entry, WindowDate: entry.BusinessDate})
 }

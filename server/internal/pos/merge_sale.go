@@ -17,6 +17,7 @@ func (w *workspace) completeSale(completion api.SaleCompletion) {
 		w.touchSale(stored)
 		return
 	}
+	w.lockCurrency()
 	sale.IsPaidTwice, sale.Void = nil, nil
 
 	lineIDs := listLineIDs(sale.Lines)

@@ -39,11 +39,18 @@ func (w *workspace) saveStore(pushed api.Store) *rejection {
 		pushed.Locale != stored.Locale
 	if changesCurrency && w.getCounts().IsCurrencyLocked {
 		return newRejection(api.RejectionCodeCurrencyLocked,
-			"currency %s, currencyExponent %d and locale %s are locked after the first product",
+			"currency %s, currencyExponent %d and locale %s are locked after the first product, order, sale or cash entry",
 			stored.Currency, stored.CurrencyExponent, stored.Locale)
 	}
 	w.putStore(pushed)
 	return nil
+}
+
+// lockCurrency follows the first record with an amount, whose value another currency would change.
+func (w *workspace) lockCurrency() {
+	updated := w.getCounts()
+	updated.IsCurrencyLocked = true
+	w.putCounts(updated)
 }
 
 func (w *workspace) putStore(store api.Store) {

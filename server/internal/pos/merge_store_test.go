@@ -62,6 +62,23 @@ func TestCurrencyStaysLockedAfterTheFirstProductIsDeleted(t *testing.T) {
 	store.apply(saveStore(10, func(s *api.Store) { s.Name = "Renamed" }))
 }
 
+func TestCurrencyIsLockedByAnAmountWithoutAProduct(t *testing.T) {
+	line := api.Line{ID: uuid.New(), Name: "Parking", UnitPrice: 2000, QuantityThousandths: 1000, LineTotal: 2000}
+	for name, action := range map[string]api.Action{
+		"sale":       postest.CompleteSale(postest.NewSale(line)),
+		"order":      postest.SaveOrder(postest.NewOrder(line)),
+		"cash entry": {RecordCashEntry: new(postest.NewCashEntry(api.CashEntryKindOpening, 100_000))},
+	} {
+		t.Run(name, func(t *testing.T) {
+			store := newMemoryStore(t)
+
+			store.apply(action)
+
+			store.requireRejection(saveStore(10, func(s *api.Store) { s.Currency = "USD" }), api.RejectionCodeCurrencyLocked)
+		})
+	}
+}
+
 func TestStaleEmployeeLoses(t *testing.T) {
 	store := newMemoryStore(t)
 	older := postest.NewEmployee("Older")
