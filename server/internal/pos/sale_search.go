@@ -41,7 +41,8 @@ func NormalizeSearchText(text string) string {
 		}
 		return unicode.ToLower(character)
 	}, norm.NFD.String(text))
-	return strings.Join(strings.Fields(folded), " ")
+	// The stroke of đ is not a combining mark, so decomposition leaves it.
+	return strings.Join(strings.Fields(strings.ReplaceAll(folded, "đ", "d")), " ")
 }
 
 // BuildSearchText returns the normalized order name and customer names of a sale, one a line.
