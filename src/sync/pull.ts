@@ -1,6 +1,6 @@
 import {checkpointReached} from '../features/outbox/outboxSlice';
 import {selectWaitingRowCount} from '../features/outbox/selectors';
-import {removeRecords, storeChanges} from '../features/records/storeChanges';
+import {replaceRecords, storeChanges} from '../features/records/storeChanges';
 import {accountReceived} from '../features/session/sessionSlice';
 import {pagePulled, recordsRefreshed} from '../features/sync/pullSlice';
 import {selectRefreshableIds} from '../features/sync/selectors';
@@ -74,8 +74,7 @@ export async function refreshStaleRecords(context: SyncContext): Promise<void> {
     throw new ApiError('the lookup response has no store');
   }
   await commitUnlessOutdated(context, async batch => {
-    await removeRecords(batch, dispatch, ids);
-    await storeChanges(batch, dispatch, changes);
+    await replaceRecords(batch, dispatch, ids, changes);
     dispatch(recordsRefreshed(ids));
   });
 }

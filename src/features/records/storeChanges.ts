@@ -32,15 +32,22 @@ export async function storeChanges(
   dispatch(changesApplied(changes));
 }
 
-/** Forgets every record that has one of `ids`. Call it inside a commit. */
-export async function removeRecords(
+/**
+ * Replaces every record that has one of `ids` with those in `changes`, the server's versions. Call
+ * it inside a commit.
+ */
+export async function replaceRecords(
   batch: RecordBatch,
   dispatch: AppDispatch,
   ids: string[],
+  changes: Changes,
 ): Promise<void> {
   await removeSales(batch, ids);
   await cashEntries.remove(batch, ids);
   await deletionLogs.remove(batch, ids);
   await closedReceivables.remove(batch, ids);
-  dispatch(recordsRemoved(ids));
+  // Removing an order detaches it from the cart, so one that the server has is only replaced.
+  const orderIds = new Set(changes.orders?.map(order => order.id));
+  dispatch(recordsRemoved(ids.filter(id => !orderIds.has(id))));
+  await storeChanges(batch, dispatch, changes);
 }
