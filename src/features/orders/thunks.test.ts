@@ -1,7 +1,9 @@
 import {addProduct, payCart, sellProduct} from '../../../dev/testing/actions';
 import {receiveChanges, startOfflineDevice} from '../../../dev/testing/offlineDevice';
+import {MAX_LINES_PER_ORDER} from '../../models/limits';
 import {createCustomLine} from '../../models/line';
 import {deletionLogs} from '../../storage/collections';
+import {createRange} from '../../utils/collections';
 import {selectCart, selectCartTotals} from '../cart/selectors';
 import {
   addCustomAmountToCart,
@@ -143,5 +145,29 @@ describe('with the order in the cart', () => {
     await device.dispatch(releaseUneditedOrder());
 
     expect(getCart().lines).toHaveLength(2);
+  });
+});
+
+describe("with another phone's additions taking the cart to 202 lines", () => {
+  beforeEach(async () => {
+    await device.dispatch(openOrderInCart(order.id));
+    await device.dispatch(addCustomAmountToCart('Satay', 20_000));
+    await device.dispatch(addCustomAmountToCart('Soup', 15_000));
+    const lines = createRange(0, MAX_LINES_PER_ORDER).map(index => ({
+      ...RICE_LINE,
+      id: `rice-${index}`,
+    }));
+    await receiveOrder({lines});
+  });
+
+  test('refuses the payment, which the server would reject', async () => {
+    await expect(device.dispatch(payCart())).rejects.toMatchObject({code: 'lineLimit'});
+  });
+
+  test('takes the payment after two lines are removed, one at a time', async () => {
+    await device.dispatch(removeCartLine('rice-0'));
+    await device.dispatch(removeCartLine('rice-1'));
+
+    expect((await device.dispatch(payCart())).lines).toHaveLength(MAX_LINES_PER_ORDER);
   });
 });
