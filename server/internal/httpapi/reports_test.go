@@ -30,7 +30,7 @@ func TestReportRefusesMoreThanFiveYears(t *testing.T) {
 
 	response := phone.Get("/reports/sales?from=2020-01-01&to=2026-01-01")
 
-	assert.Equal(t, api.ErrorCodeRangeTooLong, apitest.Decode[api.Error](response).Code)
+	response.RequireError(http.StatusBadRequest, api.ErrorCodeRangeTooLong)
 }
 
 func TestReportIsRenderedAsPDF(t *testing.T) {
