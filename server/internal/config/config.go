@@ -48,6 +48,7 @@ func (network *Network) UnmarshalText(text []byte) error {
 // Limits holds the rate limits. A client is one IPv4 address or one IPv6 /64 network.
 type Limits struct {
 	RequestsPerClientPerMinute     int `env:"REQUESTS_PER_CLIENT_PER_MINUTE" envDefault:"3000"`
+	ConcurrentSyncRequests         int `env:"CONCURRENT_SYNC_REQUESTS" envDefault:"500"`
 	CodesPerEmailPerHour           int `env:"CODES_PER_EMAIL_PER_HOUR" envDefault:"5"`
 	CodesPerClientPerHour          int `env:"CODES_PER_CLIENT_PER_HOUR" envDefault:"60"`
 	ReferralClaimsPerUserPerHour   int `env:"REFERRAL_CLAIMS_PER_USER_PER_HOUR" envDefault:"10"`

@@ -27,6 +27,8 @@ type operationPolicy struct {
 	allowsPendingDeletion bool
 	skipsValidation       bool
 	readsSubprotocolToken bool
+	// isSheddable marks the requests that phones send, and retry, without a user waiting.
+	isSheddable bool
 }
 
 var policyByOperationID = map[string]operationPolicy{
@@ -39,9 +41,11 @@ var policyByOperationID = map[string]operationPolicy{
 	"listDevices":           {allowsMissingStore: true},
 	"signOutDevice":         {allowsMissingStore: true},
 	"cancelAccountDeletion": {allowsMissingStore: true, allowsPendingDeletion: true},
-	"openSocket":            {readsSubprotocolToken: true},
+	"openSocket":            {readsSubprotocolToken: true, isSheddable: true},
+	"pullChanges":           {isSheddable: true},
+	"lookUpRecords":         {isSheddable: true},
 	// The validator would refuse a whole push for one bad row.
-	"pushRows":           {maxBodyBytes: maxBodyBytes, skipsValidation: true},
+	"pushRows":           {maxBodyBytes: maxBodyBytes, skipsValidation: true, isSheddable: true},
 	"uploadPhoto":        {maxBodyBytes: 1_000_000},
 	"previewMenu":        {maxBodyBytes: maxBodyBytes, timeout: fileRequestTimeout},
 	"exportTransactions": {timeout: fileRequestTimeout},
@@ -60,11 +64,15 @@ func (h *handler) registerGuards(app *fiber.App) error {
 	spec.Security = nil
 	validateRequest := fibermiddleware.OapiRequestValidator(spec)
 	toFiberPath := strings.NewReplacer("{", ":", "}", "")
+	shedLoad := newLoadShedder(h.Settings.Limits.ConcurrentSyncRequests)
 
 	for path, pathItem := range spec.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			policy := policyByOperationID[operation.OperationID]
 			guards := []fiber.Handler{h.newRequestLimits(policy)}
+			if policy.isSheddable {
+				guards = append(guards, shedLoad)
+			}
 			if isPublic := operation.Security != nil && len(*operation.Security) == 0; !isPublic {
 				guards = append(guards, h.newAuthentication(policy)...)
 			}

@@ -12,6 +12,7 @@ import (
 	"github.com/gofiber/fiber/v2/middleware/limiter"
 	"github.com/gofiber/fiber/v2/middleware/recover"
 	"github.com/valyala/fasthttp"
+	"golang.org/x/sync/semaphore"
 
 	"awning/server/api"
 	"awning/server/internal/pos"
@@ -56,6 +57,19 @@ func (h *handler) newFloodLimit() fiber.Handler {
 			return pos.Errorf(api.ErrorCodeRateLimited, "the limit of %d requests per minute is reached", maxCount)
 		},
 	})
+}
+
+// newLoadShedder refuses a request while maxCount others are running. Without it, requests that
+// arrive faster than PostgreSQL answers would wait for a connection, each holding memory.
+func newLoadShedder(maxCount int) fiber.Handler {
+	running := semaphore.NewWeighted(int64(maxCount))
+	return func(c *fiber.Ctx) error {
+		if !running.TryAcquire(1) {
+			return pos.Errorf(api.ErrorCodeUnavailable, "the limit of %d concurrent sync requests is reached; retry later", maxCount)
+		}
+		defer running.Release(1)
+		return c.Next()
+	}
 }
 
 // newCORS lets browser pages on allowedHosts, at any port, call the API.

@@ -64,10 +64,11 @@ func (table bulkTable[T]) addInsert(statement *bulkStatement, rows []T) {
 			values[index] = column.getValue(&rows[index])
 		}
 		names = append(names, column.name)
-		arrays = append(arrays, statement.bind(values)+column.arrayCast)
+		arrays = append(arrays, "unnest("+statement.bind(values)+column.arrayCast+")")
 		assignments = append(assignments, column.name+" = excluded."+column.name)
 	}
-	sql := fmt.Sprintf("INSERT INTO %s (store_id, %s) SELECT $1::uuid, * FROM unnest(%s)",
+	// In a FROM clause, each unnest would first copy its array into a temporary table.
+	sql := fmt.Sprintf("INSERT INTO %s (store_id, %s) SELECT $1::uuid, %s",
 		table.name, strings.Join(names, ", "), strings.Join(arrays, ", "))
 	if table.conflictKey != "" {
 		sql += fmt.Sprintf(" ON CONFLICT (%s) DO UPDATE SET %s", table.conflictKey, strings.Join(assignments, ", "))

@@ -105,7 +105,7 @@ func (repository *StoreRepository) readSnapshot(ctx context.Context, storeID uui
 // indexPlanSettingsSQL, which saves a round trip.
 func readRevision(tx *gorm.DB, storeID uuid.UUID, lockingClause string) (int64, error) {
 	var row struct{ Revision int64 }
-	result := tx.Raw(`SELECT revision, `+indexPlanSettingsSQL+` FROM stores WHERE id = ? `+lockingClause, storeID).Scan(&row)
+	result := tx.Raw(`SELECT revision, `+indexPlanSettingsSQL+` FROM stores WHERE id = ? `+lockingClause, storeID).Find(&row)
 	if result.Error != nil {
 		return 0, fmt.Errorf("read revision of store %s: %w", storeID, result.Error)
 	}
