@@ -8,6 +8,7 @@ import {readTexts} from './database';
  */
 export class RecordBatch {
   private readonly values = new Map<string, unknown>();
+  private readonly storedTexts = new Map<string, string | undefined>();
   private readonly writtenKeys = new Set<string>();
 
   constructor(private readonly database: KeyValueDatabase) {}
@@ -19,6 +20,7 @@ export class RecordBatch {
       throw new ActionError('storageFailed', `reading ${missingKeys[0]} failed`, {cause});
     });
     missingKeys.forEach((key, index) => {
+      this.storedTexts.set(key, texts[index]);
       this.values.set(key, JSON.parse(texts[index] ?? 'null') ?? undefined);
     });
   }
@@ -46,10 +48,14 @@ export class RecordBatch {
     return this.writtenKeys.size > 0;
   }
 
+  /** Omits values that equal the stored ones, such as a summary after a phone pulls its own sale. */
   serializeWrites(): Record<string, string> {
     const entries: Record<string, string> = {};
     for (const key of this.writtenKeys) {
-      entries[key] = JSON.stringify(this.values.get(key) ?? null);
+      const text = JSON.stringify(this.values.get(key) ?? null);
+      if (text !== this.storedTexts.get(key)) {
+        entries[key] = text;
+      }
     }
     return entries;
   }

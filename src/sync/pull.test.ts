@@ -47,6 +47,25 @@ test('drops a page when a sale was made while it was on its way', async () => {
   expect(device.state.stock.levels[teaId]).toBe(9000);
 });
 
+test('drops a prefetched page when a sale was made while it was on its way', async () => {
+  const {revision, windowStartDate} = device.state.pull;
+  const firstPage = {
+    changes: {},
+    revision: revision + 1,
+    hasMore: true,
+    windowStartDate,
+    serverTime: new Date(TEST_TIME_MS).toISOString(),
+    account: device.state.session.account,
+  };
+  server.intercept = ({params}) =>
+    params?.since === revision ? {status: 200, data: firstPage} : undefined;
+  answerNextPullAfter(sellProduct(teaId));
+
+  await device.reconnect();
+
+  expect(device.state.stock.levels[teaId]).toBe(9000);
+});
+
 test('stores a page when only the cart changed while it was on its way', async () => {
   answerNextPullAfter(addProductToCart(teaId));
 

@@ -8,10 +8,13 @@ import {toUtcDate} from '../models/businessDate';
 import type {Changes, Schemas} from '../models/types';
 import {ApiError} from '../services/api/apiError';
 import type {RecordBatch} from '../storage/recordBatch';
-import {BatchSize} from './batchSize';
+import type {BatchSize} from './batchSize';
 import type {SyncContext} from './types';
 
 const MAX_LOOKUP_ID_COUNT = 100;
+
+type Page = Schemas['PullResponse'];
+type Cursor = {revision: number; baselineRevision?: number};
 
 /**
  * Stores what the server sent, unless an action was taken meanwhile, whose effects it would
@@ -30,38 +33,57 @@ function commitUnlessOutdated(
   });
 }
 
-/** Returns a function that pulls one page, and resolves true if the phone is then up to date. */
-export function createPuller(context: SyncContext): () => Promise<boolean> {
+/** Returns a function that pulls until a page is dropped, or resolves true after the last page. */
+export function createPuller(context: SyncContext, pageSize: BatchSize): () => Promise<boolean> {
   const {http, dispatch, getState} = context;
-  const pageSize = new BatchSize();
 
-  async function fetchPage(): Promise<Schemas['PullResponse']> {
-    const {revision, baselineRevision, syncEpoch} = getState().pull;
-    const params = {since: revision, baselineRevision, syncEpoch, limit: pageSize.rowCount};
-    const {data} = await http.get<Schemas['PullResponse']>('/sync/pull', {params});
+  async function fetchPage({revision, baselineRevision}: Cursor, limit: number): Promise<Page> {
+    const params = {since: revision, baselineRevision, syncEpoch: getState().pull.syncEpoch, limit};
+    const {data} = await http.get<Page>('/sync/pull', {params});
     if (!data?.changes) {
       throw new ApiError('the pull response has no changes');
     }
     return data;
   }
 
-  return async function pullPage() {
-    const {changes, account, ...progress} = await fetchPage().catch(error => {
-      pageSize.shrink();
-      throw error;
-    });
-    const isStored = await commitUnlessOutdated(context, async batch => {
+  function storePage({changes, account, ...progress}: Page): Promise<boolean> {
+    return commitUnlessOutdated(context, async batch => {
       await storeChanges(batch, dispatch, changes);
       dispatch(accountReceived(account));
       dispatch(checkpointReached(toUtcDate(Date.parse(progress.serverTime))));
       dispatch(pagePulled(progress));
     });
-    if (isStored) {
-      pageSize.grow();
-    } else {
-      pageSize.shrink();
+  }
+
+  /** Starts the download of the page after `page`, unless `page` is the last or will be dropped. */
+  function prefetchNextPage(page: Page): Promise<Page> | undefined {
+    if (!page.hasMore || selectWaitingRowCount(getState()) > 0) {
+      return undefined;
     }
-    return isStored && !progress.hasMore;
+    const request = fetchPage(page, pageSize.grownRowCount);
+    // Nothing awaits the request if `page` is not stored.
+    request.catch(() => undefined);
+    return request;
+  }
+
+  return async function pullPages() {
+    let nextRequest: Promise<Page> | undefined;
+    let hasMore = true;
+    while (hasMore) {
+      const request = nextRequest ?? fetchPage(getState().pull, pageSize.rowCount);
+      const page: Page = await request.catch(error => {
+        pageSize.shrink();
+        throw error;
+      });
+      nextRequest = prefetchNextPage(page);
+      if (!(await storePage(page))) {
+        pageSize.shrink();
+        return false;
+      }
+      pageSize.grow();
+      hasMore = page.hasMore;
+    }
+    return true;
   };
 }
 

@@ -38,6 +38,17 @@ test('starts with 100 rows and doubles the batch up to 500', async () => {
   expect(listBatchSizes()).toEqual([100, 200, 400, 500, 100]);
 });
 
+test('starts again with 100 rows when the network returns', async () => {
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await queueRows(100);
+    await waitUntil(() => !device.state.connection.isSyncing);
+  }
+
+  await device.reconnect();
+
+  expect(listBatchSizes()).toEqual([100, 200]);
+});
+
 test('halves the batch after a failure', async () => {
   await queueRows(100);
   server.intercept = () => createErrorResponse(503, 'unavailable');
@@ -107,7 +118,8 @@ describe('after the server rejects a product', () => {
 
   beforeEach(async () => {
     teaId = await device.dispatch(addProduct({stock: 5}));
-    await queueRows(10);
+    // The product's second row falls in the batch that is read while its first row is sent.
+    await queueRows(100);
     await device.dispatch(sellProduct(teaId));
     await device.dispatch(setProductSoldOut(teaId, true));
     server.answerRow = ({action}) => (action.saveProduct ? REJECTED : {status: 'applied'});

@@ -1,8 +1,8 @@
 import {pushFailed} from '../features/outbox/outboxSlice';
 import type {Schemas} from '../models/types';
 import {ApiError} from '../services/api/apiError';
-import {BatchSize} from './batchSize';
-import {finishPushBatch, readPushBatch, type QueuedRow} from './pushBatch';
+import type {BatchSize} from './batchSize';
+import {finishPushBatch, readPushBatch, type PushBatch, type QueuedRow} from './pushBatch';
 import type {SyncContext} from './types';
 
 /** How often in a row a single row must cause a 500 before it is taken to be the cause. */
@@ -24,17 +24,23 @@ export function isRefusal(error: unknown): error is Required<ApiError> {
   );
 }
 
-/** Returns a function that pushes one batch from the head of the Outbox. */
-export function createPusher(context: SyncContext): () => Promise<void> {
-  const batchSize = new BatchSize();
+/** Returns the JSON of a `PushRequest`. */
+function formatPushRequest(syncEpoch: string, queuedRows: QueuedRow[]): string {
+  const rowsText = queuedRows.map(({text}) => text).join(',');
+  return `{"syncEpoch":${JSON.stringify(syncEpoch)},"rows":[${rowsText}]}`;
+}
+
+/** Returns a function that pushes batches from the head of the Outbox. It may leave rows waiting. */
+export function createPusher(context: SyncContext, batchSize: BatchSize): () => Promise<void> {
   let internalErrorCount = 0;
 
   async function sendRows(queuedRows: QueuedRow[]): Promise<void> {
-    const request: Schemas['PushRequest'] = {
-      syncEpoch: context.getState().pull.syncEpoch,
-      rows: queuedRows.map(({row}) => row),
-    };
-    const {data} = await context.http.post<Schemas['PushResponse']>('/sync/push', request);
+    const body = formatPushRequest(context.getState().pull.syncEpoch, queuedRows);
+    const {data} = await context.http.post<Schemas['PushResponse']>('/sync/push', body, {
+      headers: {'Content-Type': 'application/json'},
+      // The default transform would parse the whole body to check that it is JSON.
+      transformRequest: [],
+    });
     if (data?.results?.length !== queuedRows.length) {
       throw new ApiError(`expected ${queuedRows.length} push results`);
     }
@@ -57,8 +63,8 @@ export function createPusher(context: SyncContext): () => Promise<void> {
     return internalErrorCount >= MAX_INTERNAL_ERROR_COUNT ? 'internal' : undefined;
   }
 
-  return async function pushBatch() {
-    const batch = await readPushBatch(context, batchSize.rowCount);
+  /** Resolves true when the server has accepted every row of `batch`. */
+  async function pushBatch(batch: PushBatch): Promise<boolean> {
     const sentRows = batch.queuedRows.filter(({rejectionCode}) => !rejectionCode);
     const [firstRow] = sentRows;
     try {
@@ -73,7 +79,7 @@ export function createPusher(context: SyncContext): () => Promise<void> {
         firstRow.rejectionCode = rowFault;
       } else if (isRefusal(error)) {
         // The smaller batches that follow isolate the refused row, with no need to wait.
-        return;
+        return false;
       } else {
         await context.commit(() => context.dispatch(pushFailed()));
         throw error;
@@ -81,5 +87,33 @@ export function createPusher(context: SyncContext): () => Promise<void> {
     }
     internalErrorCount = 0;
     await finishPushBatch(context, batch);
+    return batch.queuedRows.every(({rejectionCode}) => !rejectionCode);
+  }
+
+  /** A failed read is ignored here, since the next call repeats it and reports the failure. */
+  function readNextBatch({
+    firstSequence,
+    sequenceCount,
+  }: PushBatch): Promise<PushBatch | undefined> {
+    return readPushBatch(context, firstSequence + sequenceCount, batchSize.grownRowCount).catch(
+      () => undefined,
+    );
+  }
+
+  return async function pushBatches() {
+    const {headSequence} = context.getState().outbox;
+    let batch: PushBatch | undefined = await readPushBatch(
+      context,
+      headSequence,
+      batchSize.rowCount,
+    );
+    while (batch?.sequenceCount) {
+      // The next batch is read during the request. A rejection may hold back its rows, and voids it.
+      const [isAccepted, nextBatch]: [boolean, PushBatch | undefined] = await Promise.all([
+        pushBatch(batch),
+        readNextBatch(batch),
+      ]);
+      batch = isAccepted ? nextBatch : undefined;
+    }
   };
 }

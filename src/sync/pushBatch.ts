@@ -12,38 +12,48 @@ const MAX_BATCH_LENGTH = 500_000;
 export interface QueuedRow {
   sequence: number;
   row: PushRow;
+  /** The row's JSON as stored, which a request carries unchanged. */
+  text: string;
   /** Set when the row was rejected, or is held back behind a rejected row of the same record. */
   rejectionCode?: Rejection['code'];
 }
 
 export interface PushBatch {
+  firstSequence: number;
   /** How many sequences the batch covers. It counts the gaps that rejected rows left. */
   sequenceCount: number;
   queuedRows: QueuedRow[];
 }
 
-/** Reads the head of the Outbox inside the write queue, where only stored rows are visible. */
-export function readPushBatch(context: SyncContext, maxRowCount: number): Promise<PushBatch> {
+/** Reads the Outbox inside the write queue, where only stored rows are visible. */
+export function readPushBatch(
+  context: SyncContext,
+  firstSequence: number,
+  maxRowCount: number,
+): Promise<PushBatch> {
   return context.commit(async () => {
-    const {headSequence, nextSequence, rejections} = context.getState().outbox;
-    const sequences = createRange(headSequence, Math.min(nextSequence, headSequence + maxRowCount));
+    const {nextSequence, rejections} = context.getState().outbox;
+    const sequences = createRange(
+      firstSequence,
+      Math.min(nextSequence, firstSequence + maxRowCount),
+    );
     const texts = await readTexts(context.database, sequences.map(storageKeys.outboxRow));
     const queueEndByRecordId = new Map(
       rejections.map(rejection => [rejection.recordId, rejection.queueEndSequence]),
     );
-    const batch: PushBatch = {sequenceCount: 0, queuedRows: []};
+    const batch: PushBatch = {firstSequence, sequenceCount: 0, queuedRows: []};
     let batchLength = 0;
-    for (const text of texts) {
-      batchLength += text?.length ?? 0;
+    for (const text of texts.map(storedText => storedText ?? 'null')) {
+      batchLength += text.length;
       if (batchLength > MAX_BATCH_LENGTH && batch.sequenceCount > 0) {
         break;
       }
-      const sequence = headSequence + batch.sequenceCount;
-      const row: PushRow | null = JSON.parse(text ?? 'null');
+      const sequence = firstSequence + batch.sequenceCount;
+      const row: PushRow | null = JSON.parse(text);
       if (row) {
         const isHeldBack = sequence < (queueEndByRecordId.get(row.recordId) ?? 0);
         const rejectionCode = isHeldBack ? 'depends_on_rejected' : undefined;
-        batch.queuedRows.push({sequence, row, rejectionCode});
+        batch.queuedRows.push({sequence, row, text, rejectionCode});
       }
       batch.sequenceCount += 1;
     }

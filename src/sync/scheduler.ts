@@ -110,6 +110,9 @@ export function createSyncScheduler(
   function handleNetworkChange(isConnected: boolean): void {
     const wasConnected = getState().connection.isNetworkConnected;
     dispatch(networkChanged(isConnected));
+    if (isConnected && !wasConnected) {
+      runner.resetBatchSizes();
+    }
     if (isConnected && (!wasConnected || failureCount > 0)) {
       reconnect();
     }

@@ -3,6 +3,7 @@ import {selectAccount} from '../features/session/selectors';
 import {syncEpochChanged} from '../features/sync/pullSlice';
 import {selectRefreshableIds} from '../features/sync/selectors';
 import {ApiError} from '../services/api/apiError';
+import type {BatchSizes} from './batchSize';
 import {createPuller, refreshStaleRecords} from './pull';
 import {createPusher} from './push';
 import {removeExpiredDays, removeExpiredOutboxRows} from './retention';
@@ -10,19 +11,19 @@ import {renewTokenIfDue} from './tokenRenewal';
 import type {SyncContext} from './types';
 
 /** Returns a function that pushes until the Outbox is empty, then pulls. Run one call at a time. */
-export function createSyncLoop(context: SyncContext): () => Promise<void> {
+export function createSyncLoop(context: SyncContext, batchSizes: BatchSizes): () => Promise<void> {
   const {commit, dispatch, getState} = context;
-  const pushBatch = createPusher(context);
-  const pullPage = createPuller(context);
+  const pushBatches = createPusher(context, batchSizes.push);
+  const pullPages = createPuller(context, batchSizes.pull);
 
-  /** Makes one request, and resolves true when nothing is left to do. */
+  /** Pushes or pulls, and resolves true when nothing is left to do. */
   async function runStep(): Promise<boolean> {
     if (selectWaitingRowCount(getState()) > 0) {
-      await pushBatch();
+      await pushBatches();
       return false;
     }
     // The pull goes first, since only it notices a restored backup, which lacks recent records.
-    if (!(await pullPage())) {
+    if (!(await pullPages())) {
       return false;
     }
     if (selectRefreshableIds(getState()).length > 0) {

@@ -2,6 +2,7 @@ import {selectWaitingRowCount} from '../features/outbox/selectors';
 import {syncEnded, syncStarted} from '../features/sync/connectionSlice';
 import {selectRefreshableIds} from '../features/sync/selectors';
 import type {RootState} from '../features/types';
+import {BatchSize} from './batchSize';
 import {createSyncLoop} from './syncLoop';
 import type {SyncContext} from './types';
 
@@ -10,6 +11,8 @@ export interface SyncRunner {
   syncNow(): Promise<void>;
   /** Like `syncNow`, but a running loop repeats only if it stops short of `revision`. */
   syncToRevision(revision: number): Promise<void>;
+  /** Forgets earlier failures, which say nothing about a new connection. */
+  resetBatchSizes(): void;
 }
 
 function hasWorkLeft(state: RootState, requiredRevision: number): boolean {
@@ -26,7 +29,8 @@ export function createSyncRunner(
   onEnd: (hasFailed: boolean) => void,
 ): SyncRunner {
   const {dispatch, getState} = context;
-  const runLoop = createSyncLoop(context);
+  const batchSizes = {push: new BatchSize(), pull: new BatchSize()};
+  const runLoop = createSyncLoop(context, batchSizes);
   let currentRun: Promise<void> | undefined;
   let requiredRevision = 0;
 
@@ -61,5 +65,10 @@ export function createSyncRunner(
     return currentRun;
   }
 
-  return {syncNow: () => syncToRevision(Infinity), syncToRevision};
+  function resetBatchSizes(): void {
+    batchSizes.push.reset();
+    batchSizes.pull.reset();
+  }
+
+  return {syncNow: () => syncToRevision(Infinity), syncToRevision, resetBatchSizes};
 }
