@@ -1,6 +1,5 @@
+import {MS_PER_DAY} from '../src/utils/time';
 import {expect, test, type Device} from './harness/fixtures';
-
-const MS_PER_DAY = 86_400_000;
 
 async function countProDays(device: Device): Promise<number> {
   const {proUntil = ''} = (await device.getState()).session.account ?? {};

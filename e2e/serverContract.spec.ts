@@ -6,8 +6,8 @@ import {getRecordId} from '../src/models/action';
 import {createProductLine} from '../src/models/line';
 import {createProductDraft} from '../src/models/product';
 import type {Account, Action, PushRow, Sale, Schemas, Session} from '../src/models/types';
+import {MS_PER_DAY} from '../src/utils/time';
 
-const MS_PER_DAY = 86_400_000;
 const BASE_PATHS = {'Go server': '/api', 'fake server': '/fake'};
 
 function createRow(action: Action): PushRow {

@@ -1,10 +1,10 @@
 import type {Account, Schemas, Session} from '../../src/models/types';
 import type {Clock} from '../../src/services/types';
 import {systemRandom} from '../../src/services/systemRandom';
+import {MS_PER_DAY} from '../../src/utils/time';
 import type {FakeStore} from './fakeStore';
 import {FakeFailure} from './types';
 
-const MS_PER_DAY = 86_400_000;
 const TOKEN_LIFETIME_MS = 30 * MS_PER_DAY;
 const REFERRAL_REWARD_MS = 7 * MS_PER_DAY;
 

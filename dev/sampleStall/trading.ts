@@ -1,12 +1,10 @@
 import {shiftDate} from '../../src/models/businessDate';
 import type {Line, PaymentMethod} from '../../src/models/types';
 import type {Clock} from '../../src/services/types';
+import {MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE} from '../../src/utils/time';
 import type {SampleCatalog} from './catalog';
 import {SampleLedger, type Moment} from './SampleLedger';
 
-const MS_PER_MINUTE = 60_000;
-const MS_PER_HOUR = 60 * MS_PER_MINUTE;
-const MS_PER_DAY = 24 * MS_PER_HOUR;
 const DAY_COUNT = 30;
 const SALE_HOURS = [
   7, 8, 8, 9, 10, 11, 11, 12, 12, 12, 12, 13, 13, 13, 14, 15, 16, 17, 18, 18, 19, 19, 20,

@@ -1,10 +1,10 @@
 import {retryRejectedRows} from '../../src/features/outbox/rejectionThunks';
 import {selectRejections} from '../../src/features/outbox/selectors';
+import {MS_PER_DAY} from '../../src/utils/time';
 import type {SimulatedPhone} from './phone';
 import {USER_ACTIONS} from './userActions';
 import type {World} from './world';
 
-const MS_PER_DAY = 86_400_000;
 const CLOCK_ERROR_DAY_COUNTS = [0, 0, 0, -0.3, 1, -2, -60, 400];
 
 interface SimulationEvent {

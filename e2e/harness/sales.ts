@@ -1,6 +1,5 @@
+import {MS_PER_DAY} from '../../src/utils/time';
 import type {Device} from './device';
-
-const MS_PER_DAY = 86_400_000;
 
 /** Returns the date `dayCount` days before the phone's today. */
 export function getPastDate(device: Device, dayCount: number): Promise<string> {

@@ -1,8 +1,7 @@
 import {useEffect, useReducer} from 'react';
 
 import {useServices} from '../context/ServicesContext';
-
-const MS_PER_SECOND = 1000;
+import {MS_PER_SECOND} from '../utils/time';
 
 /** Returns the whole seconds left until `endTimeMs`, and renders again as they pass. */
 export function useCountdown(endTimeMs: number): number {

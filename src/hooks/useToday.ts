@@ -2,9 +2,8 @@ import {useEffect, useReducer} from 'react';
 
 import {useServices} from '../context/ServicesContext';
 import {selectToday} from '../features/settings/selectors';
+import {MS_PER_MINUTE} from '../utils/time';
 import {useAppSelector} from './redux';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Returns the current time, and renders again each minute and on return to the foreground. */
 export function useTimeMs(): number {

@@ -1,6 +1,4 @@
-const MS_PER_MINUTE = 60_000;
-const MS_PER_HOUR = 3_600_000;
-const MS_PER_DAY = 86_400_000;
+import {MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE} from '../utils/time';
 
 /** An inclusive range of `YYYY-MM-DD` dates, which sort correctly as text. */
 export interface DateRange {

@@ -1,9 +1,9 @@
 import {sumBy} from '../utils/collections';
+import {HOURS_PER_DAY} from '../utils/time';
 import {CUSTOM_AMOUNT_KEY, type DayTotals, type ProductTotalsByKey} from './daySummary';
 import {findLowestStockId, type StockLevels} from './stock';
 import type {Product, UnitLabel} from './types';
 
-const HOURS_PER_DAY = 24;
 const TOP_PRODUCT_COUNT = 5;
 
 /** Grams rank as kilograms and centimetres as metres, or one sale would outrank every dish. */

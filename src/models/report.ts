@@ -1,8 +1,7 @@
 import {createRange, sumBy} from '../utils/collections';
+import {HOURS_PER_DAY} from '../utils/time';
 import type {DaySummary, GroupTotalsByKey} from './daySummary';
 import type {Category, GroupTotals, Product, ProductTotals, SalesReport} from './types';
-
-const HOURS_PER_DAY = 24;
 
 function listByKey<Totals extends {key: string}>(totalsByKey: Map<string, Totals>): Totals[] {
   return [...totalsByKey.values()].sort((a, b) => (a.key < b.key ? -1 : 1));

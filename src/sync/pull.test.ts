@@ -5,8 +5,7 @@ import {waitUntil} from '../../dev/testing/waitUntil';
 import {addProductToCart} from '../features/cart/thunks';
 import {syncNow} from '../features/sync/thunks';
 import {getAccountDatabaseName} from '../storage/keys';
-
-const MS_PER_DAY = 86_400_000;
+import {MS_PER_DAY} from '../utils/time';
 
 let server;
 let device;

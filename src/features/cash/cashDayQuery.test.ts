@@ -1,11 +1,10 @@
 import {addProduct, sellProduct} from '../../../dev/testing/actions';
 import {startOfflineDevice} from '../../../dev/testing/offlineDevice';
+import {MS_PER_DAY} from '../../utils/time';
 import {recordRepayment} from '../receivables/thunks';
 import {voidSale} from '../sales/voidSale';
 import {readCashDay} from './cashDayQuery';
 import {recordCashEntry} from './thunks';
-
-const MS_PER_DAY = 86_400_000;
 
 let device;
 let dishId;

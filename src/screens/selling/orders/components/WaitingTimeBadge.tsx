@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../../components';
 import {useTimeMs} from '../../../../hooks/useToday';
 import type {Tone} from '../../../../theme';
+import {MS_PER_MINUTE} from '../../../../utils/time';
 
-const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const WARNING_MINUTES = 10;
