@@ -1,10 +1,10 @@
 import {countDays, type DateRange} from '../../models/businessDate';
 import {buildExportRows} from '../../models/export/rows';
 import {MAX_FREE_EXPORT_DAY_COUNT} from '../../models/limits';
+import {downloadBase64} from '../../services/api/downloadBase64';
 import type {SharedFile} from '../../services/types';
 import {sales} from '../../storage/collections';
 import {RecordBatch} from '../../storage/recordBatch';
-import {encodeBase64} from '../../utils/base64';
 import {isDefined, sumBy} from '../../utils/collections';
 import {selectStoredDates, selectWindowStartDate} from '../days/selectors';
 import {selectIsPro} from '../session/selectors';
@@ -53,15 +53,10 @@ function writeOnPhone({from, to}: DateRange): AppThunk<string | undefined> {
 }
 
 function downloadFromServer(range: DateRange, {onStage, signal}: ExportOptions): AppThunk<string> {
-  return async (_, __, {http}) => {
+  return (_, __, {http}) => {
     onStage?.('downloading');
-    const {data} = await http.get<ArrayBuffer>('/exports/transactions', {
-      params: range,
-      responseType: 'arraybuffer',
-      timeout: DOWNLOAD_TIMEOUT_MS,
-      signal,
-    });
-    return encodeBase64(new Uint8Array(data));
+    const config = {params: range, timeout: DOWNLOAD_TIMEOUT_MS, signal};
+    return downloadBase64(http, '/exports/transactions', config);
   };
 }
 

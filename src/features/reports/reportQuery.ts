@@ -2,15 +2,16 @@ import {listDates, type DateRange} from '../../models/businessDate';
 import {buildSalesReport} from '../../models/report';
 import type {ReportRanges} from '../../models/reportPeriod';
 import type {Language, SalesReport} from '../../models/types';
+import {downloadBase64} from '../../services/api/downloadBase64';
 import type {SharedFile} from '../../services/types';
 import {readDaySummaries} from '../../storage/daySummaries';
 import {RecordBatch} from '../../storage/recordBatch';
-import {encodeBase64} from '../../utils/base64';
-import {api, toQueryError} from '../api';
+import {api} from '../api';
 import {selectWindowStartDate} from '../days/selectors';
 import {requirePermission} from '../staff/selectors';
 import {syncNow} from '../sync/thunks';
-import type {AppDispatch, AppThunk} from '../types';
+import {runThunkQuery} from '../thunkQuery';
+import type {AppThunk} from '../types';
 
 const REPORT_TIMEOUT_MS = 120_000;
 
@@ -34,15 +35,14 @@ export function downloadReportPdf(
   return async (dispatch, getState, {http}) => {
     requirePermission(getState(), 'canViewReports');
     await dispatch(syncNow());
-    const {data} = await http.get<ArrayBuffer>('/reports/sales.pdf', {
+    const base64 = await downloadBase64(http, '/reports/sales.pdf', {
       params: {...current, previousFrom: previous.from, previousTo: previous.to, language},
-      responseType: 'arraybuffer',
       timeout: REPORT_TIMEOUT_MS,
     });
     return {
       fileName: `report-${current.from}-to-${current.to}.pdf`,
       contentType: 'application/pdf',
-      base64: encodeBase64(new Uint8Array(data)),
+      base64,
     };
   };
 }
@@ -56,11 +56,7 @@ interface ReportRequest {
 export const {useGetSalesReportQuery} = api.injectEndpoints({
   endpoints: build => ({
     getSalesReport: build.query<SalesReport, ReportRequest>({
-      queryFn: ({range}, {dispatch}) =>
-        (dispatch as AppDispatch)(loadSalesReport(range)).then(
-          data => ({data}),
-          error => ({error: toQueryError(error)}),
-        ),
+      queryFn: ({range}, {dispatch}) => runThunkQuery(loadSalesReport(range), dispatch),
       providesTags: (_, __, {isLive}) => (isLive ? ['Records'] : []),
     }),
   }),

@@ -3,29 +3,22 @@ import {calculateRefund} from '../../models/receivable';
 import type {LocalSale} from '../../models/sale';
 import {applyStockDeltas, listLineDeltas} from '../../models/stock';
 import {requireReason} from '../../models/text';
-import type {Receivable, Sale} from '../../models/types';
-import {closedReceivables, sales} from '../../storage/collections';
 import {createUserAction} from '../records/userAction';
 import {selectStockLevels} from '../stock/selectors';
 import type {AppThunk} from '../types';
-
-export interface SaleDetails {
-  sale: LocalSale;
-  receivable?: Receivable;
-}
+import {readStoredSaleDetails, type SaleDetails} from './storedSaleDetails';
 
 /** The phone's own copies take precedence; `details` serves for a sale that it no longer holds. */
 export function voidSale(details: SaleDetails, reason: string): AppThunk {
   return createUserAction('canDelete', async ({state, batch, stamp, submit}) => {
     const deletion = {...stamp, reason: requireReason(reason)};
     const saleId = details.sale.id;
-    const [storedSale] = await sales.find(batch, [saleId]);
-    const [closedReceivable] = await closedReceivables.find(batch, [saleId]);
-    const sale: Sale = storedSale ?? details.sale;
+    const stored = await readStoredSaleDetails(batch, state, saleId);
+    const sale = stored.sale ?? details.sale;
     if (sale.void) {
       return;
     }
-    const receivable = state.receivables.byId[saleId] ?? closedReceivable ?? details.receivable;
+    const receivable = stored.receivable ?? details.receivable;
     const order = state.orders.byId[sale.orderId];
     const cashRefund = calculateRefund(sale, receivable).cash;
     const voidedSale: LocalSale = {...sale, void: deletion, isUnsynced: true};

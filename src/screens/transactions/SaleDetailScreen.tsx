@@ -13,7 +13,7 @@ import {
   StackHeader,
 } from '../../components';
 import {useGetSaleDetailsQuery} from '../../features/sales/saleDetailsQuery';
-import type {SaleDetails} from '../../features/sales/voidSale';
+import type {SaleDetails} from '../../features/sales/storedSaleDetails';
 import {usePermission} from '../../hooks/redux';
 import {usePrinting} from '../../hooks/usePrinting';
 import {useReceiptContext} from '../../hooks/useReceiptContext';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {AppText, ListRow, PAYMENT_METHOD_ICONS, RowGroup} from '../../../components';
-import type {SaleDetails} from '../../../features/sales/voidSale';
+import type {SaleDetails} from '../../../features/sales/storedSaleDetails';
 import {useMoney} from '../../../hooks/useMoney';
 import {getBalance} from '../../../models/receivable';
 import type {Transaction} from '../../../models/types';

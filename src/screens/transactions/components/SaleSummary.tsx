@@ -10,7 +10,7 @@ import {
   Row,
   ValueRow,
 } from '../../../components';
-import type {SaleDetails} from '../../../features/sales/voidSale';
+import type {SaleDetails} from '../../../features/sales/storedSaleDetails';
 import {useEmployeeName} from '../../../hooks/useEmployeeName';
 import {useMoney} from '../../../hooks/useMoney';
 import {useDateFormat} from '../../../i18n/useDateFormat';

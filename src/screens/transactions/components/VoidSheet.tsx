@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
 import {AppText, Card, ConfirmSheet, showToast, ValueRow} from '../../../components';
-import {voidSale, type SaleDetails} from '../../../features/sales/voidSale';
+import type {SaleDetails} from '../../../features/sales/storedSaleDetails';
+import {voidSale} from '../../../features/sales/voidSale';
 import {useAppDispatch} from '../../../hooks/redux';
 import {useAction} from '../../../hooks/useAction';
 import {useMoney} from '../../../hooks/useMoney';
