@@ -6,7 +6,7 @@ const BUFFER_BYTE_COUNT = 256;
 const PRINTED_BYTES_PER_MS = 1;
 
 export const NARROW_PRINTER: PairedPrinter = {address: '66:22:0A:58:00:01', name: 'RPP02N'};
-export const WIDE_PRINTER: PairedPrinter = {address: '66:22:0A:80:00:02', name: 'POS-80'};
+const WIDE_PRINTER: PairedPrinter = {address: '66:22:0A:80:00:02', name: 'POS-80'};
 
 export type PrinterFault = 'none' | 'unreachable' | 'writeThrows' | 'writeHangs';
 

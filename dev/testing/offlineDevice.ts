@@ -54,7 +54,7 @@ function completeFirstPull(seed: AccountSeed): AppThunk {
 }
 
 /** Writes a signed-in account with an empty store to the phone, without a server. */
-export async function seedAccount(services: CoreServices, seed: AccountSeed = {}): Promise<void> {
+async function seedAccount(services: CoreServices, seed: AccountSeed = {}): Promise<void> {
   const deviceStorage = await openDeviceStorage(services);
   const userId = services.random.createUuid();
   const account = await openAccount(services, userId, {

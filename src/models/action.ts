@@ -3,7 +3,7 @@ import {listLineDeltas, toStockDelta} from './stock';
 import type {Action} from './types';
 
 /** Stands for the store's settings, which have no id of their own. */
-export const STORE_RECORD_ID = '00000000-0000-4000-8000-000000000000';
+const STORE_RECORD_ID = '00000000-0000-4000-8000-000000000000';
 
 /** Returns the record that `action` belongs to. A rejection also holds back its later actions. */
 export function getRecordId(action: Action): string {

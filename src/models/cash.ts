@@ -1,4 +1,5 @@
 import {sumBy} from '../utils/collections';
+import {compareText} from './text';
 import type {CashEntry} from './types';
 
 /** The signed parts of the expected cash, in the order that they are shown. */
@@ -18,7 +19,7 @@ export interface CashDay {
 /** A later opening entry corrects the earlier one, so two offline phones never double it. */
 export function summarizeCashDay(cashTaken: number, dayEntries: CashEntry[]): CashDay {
   const entries = [...dayEntries].sort(
-    (a, b) => Date.parse(b.at) - Date.parse(a.at) || (a.id < b.id ? 1 : -1),
+    (a, b) => Date.parse(b.at) - Date.parse(a.at) || compareText(b.id, a.id),
   );
   const sumKind = (kind: CashEntry['kind'], sign = 1) =>
     sumBy(entries, entry => (entry.kind === kind ? sign * entry.amount : 0));

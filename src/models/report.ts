@@ -1,10 +1,11 @@
 import {createRange, sumBy} from '../utils/collections';
 import {HOURS_PER_DAY} from '../utils/time';
 import type {DaySummary, GroupTotalsByKey} from './daySummary';
+import {compareText} from './text';
 import type {Category, GroupTotals, Product, ProductTotals, SalesReport} from './types';
 
 function listByKey<Totals extends {key: string}>(totalsByKey: Map<string, Totals>): Totals[] {
-  return [...totalsByKey.values()].sort((a, b) => (a.key < b.key ? -1 : 1));
+  return [...totalsByKey.values()].sort((a, b) => compareText(a.key, b.key));
 }
 
 function mergeGroups(days: GroupTotalsByKey[]): GroupTotals[] {

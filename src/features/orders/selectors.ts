@@ -3,7 +3,7 @@ import type {Order} from '../../models/types';
 import {selectDeviceLetter} from '../session/selectors';
 import type {RootState} from '../types';
 
-export const selectOrdersById = (state: RootState) => state.orders.byId;
+const selectOrdersById = (state: RootState) => state.orders.byId;
 
 /** Returns the orders that are unpaid or in progress, oldest first. */
 export const selectWaitingOrders = createSelector([selectOrdersById], ordersById =>

@@ -24,7 +24,7 @@ function toGroupTotals(totals: DatedTotals, {method}: SaleFilter): GroupTotals {
   return {key: totals.date, revenue, saleCount};
 }
 
-export async function readStoredSales(
+async function readStoredSales(
   batch: RecordBatch,
   {dates, filter, minimumCount}: StoredSalesRequest,
 ): Promise<StoredSales> {

@@ -9,7 +9,7 @@ export function selectIsOffline({connection}: RootState): boolean {
   return !connection.isNetworkConnected || connection.hasSyncFailed;
 }
 
-export function selectSyncPhase(state: RootState): SyncPhase {
+function selectSyncPhase(state: RootState): SyncPhase {
   if (selectRejections(state).length > 0) {
     return 'rejected';
   }

@@ -1,6 +1,6 @@
 import type {ReceiptBlock, ReceiptRow} from './types';
 
-export const DIVIDER: ReceiptBlock = {kind: 'divider'};
+const DIVIDER: ReceiptBlock = {kind: 'divider'};
 
 export function createText(style: 'title' | 'heading' | 'caption', text: string): ReceiptBlock {
   return {kind: 'text', style, text};
