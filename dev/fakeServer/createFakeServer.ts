@@ -1,12 +1,10 @@
-import {shiftDate, toUtcDate} from '../../src/models/businessDate';
 import type {PushRow, Schemas} from '../../src/models/types';
 import type {Clock} from '../../src/services/types';
 import {FakeAccounts, SYNC_EPOCH, toAccount} from './fakeAccounts';
 import {FakeStore} from './fakeStore';
 import {listDeletionLogs, listSales} from './history';
+import {getWindowStartDate} from './pullWindow';
 import {FakeFailure, type FakeRequest, type FakeResponse, type FakeRoute} from './types';
-
-const WINDOW_DAY_COUNT = 35;
 
 function applyRow(store: FakeStore, {id, action}: PushRow): Schemas['PushResult'] {
   if (store.appliedRowIds.has(id)) {
@@ -56,7 +54,7 @@ export function createFakeServer(clock: Pick<Clock, 'getTimeMs'>) {
       revision: (hasMore ? page.at(-1)?.revision : undefined) ?? store.revision,
       baselineRevision: Number(baselineRevision),
       hasMore,
-      windowStartDate: shiftDate(toUtcDate(clock.getTimeMs()), -WINDOW_DAY_COUNT),
+      windowStartDate: getWindowStartDate(clock.getTimeMs()),
       serverTime: new Date(clock.getTimeMs()).toISOString(),
       account: toAccount(getCaller(request)),
     };

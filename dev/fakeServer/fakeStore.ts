@@ -107,36 +107,22 @@ export class FakeStore {
     this.put('receivables', createReceivable(sale));
     this.moveStock(listLineDeltas(sale.lines, -1));
     if (isSavedOrder || isInProgress) {
-      const {
-        orderId,
-        number,
-        deviceLetter,
-        name,
-        note,
-        lines,
-        employeeId,
-        businessDate,
-        utcOffsetMinutes,
-        paidAt,
-      } = sale;
-      const savedOrder = this.find('orders', orderId);
+      const savedOrder = this.find('orders', sale.orderId);
       this.put('orders', {
-        ...{
-          id: orderId,
-          number,
-          deviceLetter,
-          name,
-          note,
-          lines,
-          employeeId,
-          businessDate,
-          utcOffsetMinutes,
-        },
+        id: sale.orderId,
+        number: sale.number,
+        deviceLetter: sale.deviceLetter,
+        name: sale.name,
+        note: sale.note,
+        lines: sale.lines,
+        employeeId: sale.employeeId,
+        businessDate: sale.businessDate,
+        utcOffsetMinutes: sale.utcOffsetMinutes,
         status: 'paid',
         saleId: sale.id,
         isInProgress: isInProgress || (savedOrder?.isInProgress ?? false),
-        createdAt: savedOrder?.createdAt ?? paidAt,
-        updatedAt: paidAt,
+        createdAt: savedOrder?.createdAt ?? sale.paidAt,
+        updatedAt: sale.paidAt,
       });
     }
   }

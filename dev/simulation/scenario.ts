@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {setImmediate as waitForIdle} from 'node:timers/promises';
 import {retryRejectedRows} from '../../src/features/outbox/rejectionThunks';
 import {selectRejections} from '../../src/features/outbox/selectors';
-import {setUpTestStore} from '../testing/serverDevice';
+import {createEmptyStore} from '../testing/testLogin';
 import {checkDevice} from './deviceChecks';
 import {EVENTS} from './events';
 import type {SimulatedAccount} from './ledger';
@@ -18,7 +18,7 @@ const MAIN_ACCOUNT_PROBABILITY = 0.8;
 async function createStore(world: World, phone: SimulatedPhone, account: SimulatedAccount) {
   await world.signIn(phone, account);
   account.userId = phone.device.account.id;
-  await phone.device.dispatch(setUpTestStore('IDR'));
+  await phone.device.dispatch(createEmptyStore());
   await world.sync(phone);
   for (let index = 0; index < INITIAL_PRODUCT_COUNT; index++) {
     const action = {name: 'add product', weight: 1, isPushed: true, create: createProduct};

@@ -1,20 +1,18 @@
 import {storeChanges} from '../../src/features/records/storeChanges';
 import {pagePulled} from '../../src/features/sync/pullSlice';
 import type {AppThunk} from '../../src/features/types';
-import {shiftDate, toUtcDate} from '../../src/models/businessDate';
 import {getCurrencyExponent} from '../../src/models/money';
 import {CASHIER_PERMISSIONS, MANAGER_PERMISSIONS} from '../../src/models/permissions';
 import type {Account, Changes, Store} from '../../src/models/types';
 import {openAccount} from '../../src/runtime/account';
 import type {CoreServices} from '../../src/services/types';
 import {openDeviceStorage} from '../../src/storage/deviceStorage';
+import {getWindowStartDate} from '../fakeServer/pullWindow';
 import {createStandInServices} from '../standIns/coreServices';
 import {TestDevice} from './testDevice';
 
 /** Noon in Jakarta on Sunday 10 January 2027. */
 export const TEST_TIME_MS = Date.parse('2027-01-10T12:00:00+07:00');
-
-const WINDOW_DAY_COUNT = 35;
 
 export interface AccountSeed {
   store?: Partial<Store>;
@@ -47,7 +45,7 @@ function completeFirstPull(seed: AccountSeed): AppThunk {
       {...createRecord('Manager'), ...MANAGER_PERMISSIONS},
     ];
     await dispatch(receiveChanges({store, employees, positions}));
-    const windowStartDate = shiftDate(toUtcDate(clock.getTimeMs()), -WINDOW_DAY_COUNT);
+    const windowStartDate = getWindowStartDate(clock.getTimeMs());
     const progress = {revision: 1, baselineRevision: 1, hasMore: false, serverTime: updatedAt};
     await commit(() => dispatch(pagePulled({...progress, windowStartDate})));
   };

@@ -1,6 +1,6 @@
 import {AxiosError, type AxiosResponse, type InternalAxiosRequestConfig} from 'axios';
-import {shiftDate, toUtcDate} from '../../src/models/businessDate';
 import type {Changes, PushRow, Schemas} from '../../src/models/types';
+import {getWindowStartDate} from '../fakeServer/pullWindow';
 import {createStandInServices} from '../standIns/coreServices';
 import {UNREACHABLE_TRANSPORT} from '../standIns/networkSwitch';
 import {startOfflineDevice, TEST_TIME_MS} from './offlineDevice';
@@ -69,7 +69,7 @@ export class ScriptedServer {
       revision: params.since + 1,
       baselineRevision: 0,
       hasMore: false,
-      windowStartDate: shiftDate(toUtcDate(this.timeMs), -35),
+      windowStartDate: getWindowStartDate(this.timeMs),
       serverTime: new Date(this.timeMs).toISOString(),
       account: this.device?.state.session.account,
     };

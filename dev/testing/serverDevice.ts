@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {selectAccountStage} from '../../src/features/session/selectors';
-import {setUpStore} from '../../src/features/settings/thunks';
 import {syncNow} from '../../src/features/sync/thunks';
 import type {AppRuntime} from '../../src/runtime/appRuntime';
 import {createStandInServices} from '../standIns/coreServices';
 import {TestDevice} from './testDevice';
+import {createEmptyStore} from './testLogin';
 import type {TestServer} from './testServer';
 
 export function createEmail(): string {
@@ -14,17 +14,6 @@ export function createEmail(): string {
 export async function signIn(runtime: AppRuntime, server: TestServer, email: string) {
   await runtime.requestCode(email, 'en');
   return runtime.signIn(email, await server.readCode(email));
-}
-
-export function setUpTestStore(currency: string) {
-  return setUpStore({
-    name: 'Test stall',
-    ownerName: 'Sri',
-    receiptFooter: '',
-    currency,
-    cashierPositionName: 'Cashier',
-    managerPositionName: 'Manager',
-  });
 }
 
 /** Returns a device that is signed in to `email`'s store, which it creates if needed, and synced. */
@@ -37,7 +26,7 @@ export async function startServerDevice(
   await device.runtime.start();
   await signIn(device.runtime, server, email);
   if (selectAccountStage(device.state) === 'needsStore') {
-    await device.dispatch(setUpTestStore(services.device.getCurrency()));
+    await device.dispatch(createEmptyStore());
   }
   await device.dispatch(syncNow());
   return device;
