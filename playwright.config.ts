@@ -1,5 +1,6 @@
 import {defineConfig} from '@playwright/test';
 
+import {getAfternoonTimeZone} from './e2e/harness/afternoonTimeZone';
 import {findChromium} from './e2e/harness/findChromium';
 
 export default defineConfig({
@@ -15,7 +16,7 @@ export default defineConfig({
     launchOptions: {executablePath: findChromium()},
     viewport: {width: 390, height: 844},
     locale: 'id-ID',
-    timezoneId: 'Asia/Jakarta',
+    timezoneId: getAfternoonTimeZone(),
     contextOptions: {reducedMotion: 'reduce'},
     screenshot: 'only-on-failure',
   },

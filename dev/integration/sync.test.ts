@@ -9,17 +9,24 @@ import {selectToday} from '../../src/features/settings/selectors';
 import {calculateOrderTotals, formatOrderNumber} from '../../src/models/order';
 import {deletionLogs, sales} from '../../src/storage/collections';
 import {readDayTotals} from '../../src/storage/daySummaries';
+import {createStandInServices} from '../standIns/coreServices';
 import {addProduct, payCart, sellProduct} from '../testing/actions';
 import {createEmail, signIn, startServerDevice} from '../testing/serverDevice';
 import {startTestServer} from '../testing/testServer';
 import {waitUntil} from '../testing/waitUntil';
 
-jest.setTimeout(30_000);
+// The phones' clocks stand at one instant, so they agree on the business date even at midnight.
+const START_TIME_MS = Date.now();
 
 let server;
 let email;
 let phoneA;
 let phoneB;
+
+function startPhone() {
+  const services = createStandInServices({transport: server.transport, timeMs: START_TIME_MS});
+  return startServerDevice(server, email, services);
+}
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -29,8 +36,8 @@ afterAll(() => server.stop());
 
 beforeEach(async () => {
   email = createEmail();
-  phoneA = await startServerDevice(server, email);
-  phoneB = await startServerDevice(server, email);
+  phoneA = await startPhone();
+  phoneB = await startPhone();
 });
 
 afterEach(() => Promise.all([phoneA.runtime.stop(), phoneB.runtime.stop()]));
@@ -197,7 +204,7 @@ test('pushes acknowledged sales again after the server restores an older backup'
   await restoreBackup();
   await syncBoth();
 
-  const newPhone = await startServerDevice(server, email);
+  const newPhone = await startPhone();
   const [saleCount, stock] = [
     (await listSales(newPhone)).length,
     newPhone.state.stock.levels[teaId],
