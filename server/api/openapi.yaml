@@ -649,7 +649,8 @@ components:
       type: object
       description: |
         One confirmed payment of an order. `total` is max(0, subtotal - discount), and equals the
-        sum of the transactions. Only the server sets `isPaidTwice` and `void`.
+        sum of the transactions. Only the server sets `isPaidTwice` and `void`. `orderDate` is the
+        business date that `number` belongs to, and is present only if that is not `businessDate`.
       required: [id, orderId, number, lines, subtotal, discount, total, transactions, employeeId, businessDate, utcOffsetMinutes, paidAt]
       properties:
         id: {$ref: '#/components/schemas/Id'}
@@ -666,6 +667,7 @@ components:
         employeeId: {$ref: '#/components/schemas/Id'}
         businessDate: {$ref: '#/components/schemas/BusinessDate'}
         utcOffsetMinutes: {$ref: '#/components/schemas/UtcOffsetMinutes'}
+        orderDate: {$ref: '#/components/schemas/BusinessDate'}
         paidAt: {$ref: '#/components/schemas/Timestamp'}
         isPaidTwice: {type: boolean}
         void: {$ref: '#/components/schemas/Deletion'}

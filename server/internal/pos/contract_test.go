@@ -36,6 +36,7 @@ func listCompleteRows() []api.PushRow {
 	order.Note, order.Discount = new("Quick"), &api.Discount{Kind: api.DiscountKindAmount}
 	sale := postest.NewOrderSale(order, line)
 	sale.Note, sale.Transactions[0].CustomerName, sale.Transactions[0].DueDate = new("Quick"), new("Budi"), new("2030-01-31")
+	sale.OrderDate = new(postest.GetDate(-1))
 	entry := postest.NewCashEntry(api.CashEntryKindCount, 0)
 	entry.ExpectedAmount, entry.Note = &zero, new("Evening")
 

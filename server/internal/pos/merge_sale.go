@@ -92,7 +92,7 @@ func (w *workspace) payOrder(order *api.Order, sale *api.Sale, isInProgress bool
 			Number:           sale.Number,
 			DeviceLetter:     sale.DeviceLetter,
 			EmployeeID:       sale.EmployeeID,
-			BusinessDate:     sale.BusinessDate,
+			BusinessDate:     cmp.Or(GetValueOrZero(sale.OrderDate), sale.BusinessDate),
 			UtcOffsetMinutes: sale.UtcOffsetMinutes,
 			CreatedAt:        sale.PaidAt,
 			Name:             sale.Name,

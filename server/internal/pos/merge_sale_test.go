@@ -211,3 +211,13 @@ func TestBatchOfNewSalesTakesOneLoad(t *testing.T) {
 
 	require.Equal(t, 1, store.loadCount)
 }
+
+func TestOrderCreatedByASaleKeepsTheDateOfItsNumber(t *testing.T) {
+	store := newMemoryStore(t)
+	sale := postest.NewSale(postest.NewLine(tea, 1))
+	sale.OrderDate = new(postest.GetDate(-1))
+
+	store.apply(postest.PayOrder(sale))
+
+	assert.Equal(t, postest.GetDate(-1), store.getOrder(sale.OrderID).BusinessDate)
+}

@@ -11,6 +11,7 @@ func (v *validator) checkSaleCompletion(completion *api.SaleCompletion) {
 	v.checkNote("note", sale.Note)
 	v.checkLines(sale.Lines, 1)
 	v.checkStamp(sale.EmployeeID, sale.BusinessDate, sale.UtcOffsetMinutes)
+	v.checkDate("orderDate", sale.OrderDate)
 	v.checkTime("paidAt", &sale.PaidAt)
 	v.checkItemCount("removedLineIds", len(GetValueOrZero(completion.RemovedLineIds)), 0, maxLineIDCount)
 

@@ -11,7 +11,10 @@ const initialState: DaysState = {highestNumberByDate: {}};
 
 function listDatedRecords(changes: Changes): {businessDate: string; number?: number}[] {
   return [
-    ...(changes.sales ?? []),
+    // The number of an order that was left open overnight belongs to the day that it was opened.
+    ...(changes.sales ?? []).map(sale =>
+      sale.orderDate ? {businessDate: sale.businessDate} : sale,
+    ),
     ...(changes.orders ?? []),
     ...(changes.cashEntries ?? []),
     ...(changes.deletionLogs ?? []).map(log => log.deletion),

@@ -4,6 +4,7 @@ import {MAX_LINES_PER_ORDER} from '../../models/limits';
 import {createCustomLine} from '../../models/line';
 import {deletionLogs} from '../../storage/collections';
 import {createRange} from '../../utils/collections';
+import {MS_PER_DAY} from '../../utils/time';
 import {selectCart, selectCartTotals} from '../cart/selectors';
 import {
   addCustomAmountToCart,
@@ -49,6 +50,14 @@ test('keeps the number of an order that is paid after a later sale', async () =>
   await device.dispatch(openOrderInCart(order.id));
 
   expect(await device.dispatch(payCart())).toMatchObject({number: 1, orderId: order.id});
+});
+
+test("starts the day at number 1 after yesterday's order is paid", async () => {
+  device.services.clock.timeMs += MS_PER_DAY;
+  await device.dispatch(openOrderInCart(order.id));
+  await device.dispatch(payCart());
+
+  expect(await device.dispatch(sellProduct(teaId))).toMatchObject({number: 1});
 });
 
 test('refuses to open an order over unsaved lines', async () => {

@@ -35,6 +35,7 @@ function createSale({stamp}: UserActionContext, order: Order, payment: Payment):
     employeeId: stamp.employeeId,
     businessDate: stamp.businessDate,
     utcOffsetMinutes: stamp.utcOffsetMinutes,
+    orderDate: order.businessDate === stamp.businessDate ? undefined : order.businessDate,
     paidAt: stamp.at,
   };
 }
