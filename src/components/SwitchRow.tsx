@@ -1,11 +1,7 @@
-import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {StyleSheet} from 'react-native';
 
-import {useStyles} from '../context/ThemeContext';
-import {MOTION_DURATION_MS, RADII, type Colors} from '../theme';
 import {ListRow, type ListRowProps} from './ListRow';
-
-const THUMB_TRAVEL = 20;
+import {SwitchTrack} from './SwitchTrack';
 
 export interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -18,11 +14,6 @@ export interface SwitchRowProps extends Pick<
 
 /** A switch whose whole row is the touch target. */
 export function SwitchRow({value, onChange, isDisabled, style, ...rowProps}: SwitchRowProps) {
-  const styles = useStyles(createStyles);
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: withTiming(value ? THUMB_TRAVEL : 0, {duration: MOTION_DURATION_MS})}],
-  }));
-
   return (
     <ListRow
       {...rowProps}
@@ -32,19 +23,11 @@ export function SwitchRow({value, onChange, isDisabled, style, ...rowProps}: Swi
       disabled={isDisabled}
       onPress={() => onChange(!value)}
       style={[isDisabled && styles.disabled, style]}
-      trailing={
-        <View style={[styles.track, value && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
-        </View>
-      }
+      trailing={<SwitchTrack isOn={value} />}
     />
   );
 }
 
-const createStyles = (colors: Colors) =>
-  StyleSheet.create({
-    track: {width: 50, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.borderStrong},
-    trackOn: {backgroundColor: colors.primary},
-    thumb: {width: 24, height: 24, borderRadius: RADII.pill, backgroundColor: colors.onPrimary},
-    disabled: {opacity: 0.5},
-  });
+const styles = StyleSheet.create({
+  disabled: {opacity: 0.5},
+});

@@ -47,6 +47,7 @@ export * from './StatCard';
 export * from './Stepper';
 export * from './SwipeActions';
 export * from './SwitchRow';
+export * from './SwitchTrack';
 export * from './SyncIndicator';
 export * from './TabHeader';
 export * from './TextField';

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {
   useController,
   type Control,
@@ -6,7 +7,7 @@ import {
 } from 'react-hook-form';
 
 import {useMoneyFormat} from '../../hooks/redux';
-import {getCurrencySign} from '../../models/money';
+import {formatAmount, getCurrencySign, parseAmount} from '../../models/money';
 import {isMeasured} from '../../models/quantity';
 import type {UnitLabel} from '../../models/types';
 import {SelectField, type SelectFieldProps} from '../SelectField';
@@ -39,16 +40,34 @@ export function FormTextField<Values extends FieldValues, Output>({
   );
 }
 
-/** Holds typed text. `useNumberRules` parses it into minor units. */
-export function FormAmountField<Values extends FieldValues, Output>(
-  props: TextBinding<Values, Output>,
-) {
+/**
+ * Holds typed text. `useNumberRules` parses it into minor units. Digits are grouped only while
+ * the field is not focused, because one backspace would turn `15.000` into the decimal `15.00`.
+ */
+export function FormAmountField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: TextBinding<Values, Output>) {
   const moneyFormat = useMoneyFormat();
+  const {field, fieldState} = useController({control, name});
+  const [isFocused, setIsFocused] = useState(false);
+  const amount = parseAmount(field.value, moneyFormat).value;
+  const isGrouped = amount !== undefined && !isFocused && !fieldState.invalid;
   return (
-    <FormTextField
+    <TextField
       prefix={getCurrencySign(moneyFormat)}
       inputMode={moneyFormat.currencyExponent > 0 ? 'decimal' : 'numeric'}
-      {...props}
+      {...fieldProps}
+      ref={field.ref}
+      value={isGrouped ? formatAmount(amount, moneyFormat) : field.value}
+      onChangeText={field.onChange}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => {
+        setIsFocused(false);
+        field.onBlur();
+      }}
+      error={fieldState.error?.message}
     />
   );
 }

@@ -97,6 +97,7 @@ export const products = {
     edit: 'Edit product',
     duplicate: 'Duplicate',
     stock: 'Stock',
+    onSale: '{{name}} is on sale',
     restore: 'On sale',
     markedSoldOut: '{{name}} is sold out',
     markedOnSale: '{{name}} is on sale again',

@@ -127,7 +127,7 @@ export const records = {
   export: {
     action: 'Export',
     title: 'Export to a spreadsheet',
-    contents: 'Every payment in these dates, with date, number, items, total, method and status.',
+    contents: 'The date, number, items, total, method and status of every payment.',
     start: 'Export .xlsx',
     stages: {
       syncing: 'Syncing your sales…',

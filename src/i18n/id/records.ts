@@ -6,7 +6,7 @@ export const records: typeof english = {
   home: {
     revenue: 'Omzet hari ini',
     saleCount: 'Transaksi',
-    averageTicket: 'Rata-rata belanja',
+    averageTicket: 'Rata-rata',
     trend: 'dibanding kemarin jam ini',
     dayCount: '{{dayCount}} hari',
     showDays: 'Tampilkan {{dayCount}} hari',
@@ -88,7 +88,7 @@ export const records: typeof english = {
   },
   void: {
     action: 'Batalkan',
-    title: 'Batalkan pesanan {{number}}?',
+    title: 'Batalkan no. {{number}}?',
     message:
       'Stoknya dikembalikan dan tidak lagi dihitung sebagai omzet. Setelah batal, tidak bisa diubah lagi.',
     paidTwiceMessage:
@@ -130,9 +130,8 @@ export const records: typeof english = {
   },
   export: {
     action: 'Ekspor',
-    title: 'Ekspor ke spreadsheet',
-    contents:
-      'Semua pembayaran pada tanggal ini, dengan tanggal, nomor, item, total, metode, dan status.',
+    title: 'Ekspor ke Excel',
+    contents: 'Berisi tanggal, nomor, item, total, metode, dan status tiap pembayaran.',
     start: 'Ekspor .xlsx',
     stages: {
       syncing: 'Menyinkronkan penjualan…',

@@ -100,7 +100,7 @@ export const selling: typeof english = {
     ready: 'Pesanan {{number}} siap',
     cancel: {
       label: 'Batalkan pesanan',
-      title: 'Batalkan pesanan {{number}}?',
+      title: 'Batalkan no. {{number}}?',
       message: 'Tidak bisa diubah lagi, dan dicatat di Riwayat penghapusan.',
       confirm: 'Ya, batalkan',
       keep: 'Jangan',
@@ -135,7 +135,7 @@ export const selling: typeof english = {
     half: 'Setengah',
     third: 'Sepertiga',
     split: 'Pisah',
-    noSplit: 'Gabung',
+    noSplit: 'Tak jadi',
     splitHint: 'Isi bagian pertama, lalu bayar sisanya.',
     chooseMethod: 'Pilih cara membayar sisanya.',
     thenLeft: 'Sisa',

@@ -24,10 +24,10 @@ export const settings: typeof english = {
     currencyLocked: 'Terkunci, karena dipakai harga dan penjualan Anda.',
     dayStart: 'Hari dimulai pukul',
     dayStartHint: 'Buka lewat tengah malam? Penjualan sebelum jam ini masuk hari sebelumnya.',
-    preparation: 'Pantau pesanan sampai siap',
-    preparationHint: 'Pesanan menunggu di tab Pesanan sampai ditandai siap',
+    preparation: 'Antrean dapur',
+    preparationHint: 'Pesanan menunggu sampai ditandai siap',
     qr: 'QR pembayaran',
-    qrAdd: 'Tambah gambar untuk di-scan pelanggan',
+    qrAdd: 'Tambah gambar QRIS warung Anda',
     qrChange: 'Ganti atau hapus gambar',
     qrHint:
       'Pakai gambar dari bank atau e-wallet Anda, atau foto tajam yang penuh oleh kodenya. Scan sekali untuk memastikan.',

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {addProduct, sellProduct} from '../../../dev/testing/actions';
 import {actWithPermissions} from '../../../dev/testing/actWithPermissions';
@@ -122,6 +122,22 @@ describe('a new product', () => {
     await press('Back');
 
     expect(app.routeName).not.toBe('ProductEdit');
+  });
+});
+
+describe('the price field', () => {
+  test('groups its digits', async () => {
+    await openNewProduct('Kerupuk', '60000');
+
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('60.000');
+  });
+
+  test('drops the group separators while it is focused', async () => {
+    await openNewProduct('Kerupuk', '60000');
+
+    await fireEvent(screen.getByLabelText('Price'), 'focus');
+
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('60000');
   });
 });
 

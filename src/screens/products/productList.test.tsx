@@ -86,9 +86,8 @@ test('shows negative stock in the danger colour', async () => {
 
 test('one press of the switch stores sold out', async () => {
   const {app, teaId} = await openMenu();
-  await press('Actions for Iced Tea');
 
-  await press('Sold out', 'switch');
+  await press('Iced Tea is on sale', 'switch');
 
   expect(app.state.products.byId[teaId].isSoldOut).toBe(true);
 });
@@ -124,6 +123,7 @@ test('a report viewer sees the profit, and can change nothing', async () => {
 
   expect(screen.getByText('You make Rp3.500 on each (70%)')).toBeVisible();
   expect(screen.queryByText(/Edit product|Adjust stock|Sold out|Delete/)).toBeNull();
+  expect(screen.queryByRole('switch', {includeHiddenElements: true})).toBeNull();
 });
 
 test('the product form, which shows the cost, is closed to a stock keeper', async () => {

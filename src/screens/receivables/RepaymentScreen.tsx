@@ -32,7 +32,7 @@ import type {Receivable} from '../../models/types';
 import {useAppNavigation, useRouteParams} from '../../navigation/useAppNavigation';
 import {sumBy} from '../../utils/collections';
 
-const METHODS = ['cash', 'transfer', 'ewallet'] as const;
+const METHODS = ['cash', 'ewallet', 'transfer'] as const;
 
 /** Returns the customer's open debts, or only the chosen one. */
 function usePayableReceivables(): Receivable[] {

@@ -96,7 +96,7 @@ function LoadedSale({details}: {details: SaleDetails}) {
             />
           )}
           <Button
-            flex={1}
+            flex={1.25}
             icon="printer-outline"
             label={t('records.sale.reprint')}
             onPress={() => print(buildCopy())}

@@ -1,23 +1,21 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ListRow, ProductThumbnail, RowGroup, Sheet, SwitchRow} from '../../../components';
+import {ListRow, ProductThumbnail, RowGroup, Sheet} from '../../../components';
 import {usePermission} from '../../../hooks/redux';
 import {listStockIds} from '../../../models/stock';
 import type {Product} from '../../../models/types';
 import {useAppNavigation, type RouteTarget} from '../../../navigation/useAppNavigation';
 import {useProductText} from '../useProductText';
-import {useSoldOutToggle} from '../useSoldOutToggle';
 import {DeleteProductSheet} from './DeleteProductSheet';
 import {ProfitLine} from './ProfitLine';
 import {StockBadge} from './StockBadge';
 
-/** Offers every swipe action of a row without the gesture. It is open while it is mounted. */
+/** Offers a row's actions without the swipe gesture. It is open while it is mounted. */
 export function ProductActionsSheet({product, onClose}: {product: Product; onClose(): void}) {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const {formatUnitPrice} = useProductText();
-  const toggleSoldOut = useSoldOutToggle();
   const canEditProducts = usePermission('canEditProducts');
   const canEditStock = usePermission('canEditStock');
   const canViewReports = usePermission('canViewReports');
@@ -40,15 +38,6 @@ export function ProductActionsSheet({product, onClose}: {product: Product; onClo
         <ProfitLine price={price} cost={cost} unitLabel={unitLabel} />
       )}
       <RowGroup>
-        {canEditProducts && (
-          <SwitchRow
-            icon="food-off-outline"
-            tone="warning"
-            title={t('products.soldOut')}
-            value={product.isSoldOut}
-            onChange={() => toggleSoldOut(product)}
-          />
-        )}
         {canEditStock && listStockIds(product).length > 0 && (
           <ListRow
             icon="plus-minus-variant"

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {
   AppText,
@@ -10,6 +10,7 @@ import {
   ProductThumbnail,
   Row,
   SwipeActions,
+  SwitchTrack,
   Touchable,
   type SwipeAction,
 } from '../../../components';
@@ -77,11 +78,10 @@ export const ProductRow = memo(function ProductRowContent({
   const {navigate} = useAppNavigation();
   const {formatUnitPrice} = useProductText();
   const {isNarrow} = useLayout();
-  const {fontScale} = useWindowDimensions();
+  const toggleSoldOut = useSoldOutToggle();
   const canEditProducts = usePermission('canEditProducts');
   const swipeActions = useSwipeActions(product, onDelete);
   const {id, name, variants, isSoldOut} = product;
-  const isStacked = isNarrow || fontScale > 1.15;
   const price = formatUnitPrice(product.price, product.unitLabel);
   const status = isSoldOut ? (
     <Badge tone="neutral" icon="food-off-outline" label={t('products.soldOut')} />
@@ -98,20 +98,35 @@ export const ProductRow = memo(function ProductRowContent({
           }
           onLongPress={() => onOpenActions(id)}
           style={styles.main}>
-          <ProductThumbnail product={product} size={48} style={isSoldOut && styles.dimmed} />
+          <ProductThumbnail
+            product={product}
+            size={isNarrow ? 40 : 48}
+            style={isSoldOut && styles.dimmed}
+          />
           <Column flex={1} gap={2} align="flex-start">
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={3}>
               {name}
             </AppText>
-            <AppText variant="secondary">
-              {variants.length > 0
-                ? `${price} · ${t('products.list.variantCount', {count: variants.length})}`
-                : price}
-            </AppText>
-            {isStacked && status}
+            <Row gap={2} isWrapping>
+              <AppText variant="secondary" style={styles.price}>
+                {variants.length > 0
+                  ? `${price} · ${t('products.list.variantCount', {count: variants.length})}`
+                  : price}
+              </AppText>
+              {status}
+            </Row>
           </Column>
-          {!isStacked && <Column style={styles.status}>{status}</Column>}
         </Touchable>
+        {canEditProducts && (
+          <Touchable
+            role="switch"
+            aria-label={t('products.actions.onSale', {name})}
+            aria-checked={!isSoldOut}
+            onPress={() => toggleSoldOut(product)}
+            style={styles.onSale}>
+            <SwitchTrack isOn={!isSoldOut} />
+          </Touchable>
+        )}
         <Touchable
           aria-label={t('products.actions.open', {name})}
           onPress={() => onOpenActions(id)}
@@ -133,6 +148,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   dimmed: {opacity: 0.45},
-  status: {maxWidth: '40%', marginLeft: -4, marginRight: -6},
+  price: {marginRight: 8},
+  onSale: {justifyContent: 'center', paddingLeft: 6},
   actions: {width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center'},
 });

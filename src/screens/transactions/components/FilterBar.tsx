@@ -22,7 +22,7 @@ import type {SaleKind} from '../../../models/saleFilter';
 import {SCREEN_MARGIN} from '../../../theme';
 import type {ListControls} from '../useListControls';
 
-const KINDS: SaleKind[] = ['all', 'cash', 'transfer', 'ewallet', 'receivable', 'paidTwice'];
+const KINDS: SaleKind[] = ['all', 'cash', 'ewallet', 'transfer', 'receivable', 'paidTwice'];
 
 const KIND_ICONS = {
   ...PAYMENT_METHOD_ICONS,

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   AppText,
+  Icon,
   IconButton,
   Row,
   SearchField,
@@ -13,6 +14,7 @@ import {selectCart} from '../../../../features/cart/selectors';
 import {selectIsOffline} from '../../../../features/sync/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
 import {useBackButton} from '../../../../hooks/useBackButton';
+import {useLayout} from '../../../../hooks/useLayout';
 import {SCREEN_MARGIN} from '../../../../theme';
 import {useCartTitle} from '../../cart/useCartTitle';
 
@@ -22,8 +24,19 @@ interface CashierHeaderProps {
   onSearchChange(search: string | undefined): void;
 }
 
+/** On a narrow phone the word "Offline" would cut off the order number. */
+function OfflineIcon() {
+  const {t} = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t('common.sync.offline')}>
+      <Icon name="cloud-off-outline" size={16} color="warning" />
+    </View>
+  );
+}
+
 export function CashierHeader({search, onSearchChange}: CashierHeaderProps) {
   const {t} = useTranslation();
+  const {isNarrow} = useLayout();
   const cartTitle = useCartTitle();
   const orderName = useAppSelector(state => selectCart(state).name);
   const isOffline = useAppSelector(selectIsOffline);
@@ -56,7 +69,7 @@ export function CashierHeader({search, onSearchChange}: CashierHeaderProps) {
           <AppText variant="secondary" numberOfLines={1}>
             {orderName ? `${cartTitle} · ${orderName}` : cartTitle}
           </AppText>
-          {isOffline && <SyncIndicator isShort />}
+          {isOffline && (isNarrow ? <OfflineIcon /> : <SyncIndicator isShort />)}
         </Row>
       }
       actions={
