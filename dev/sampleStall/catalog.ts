@@ -20,7 +20,7 @@ export function createSampleCatalog(updatedAt: string): SampleCatalog {
     updatedAt,
   }));
 
-  function createProduct(dish: SampleDish): Product {
+  function buildDishProduct(dish: SampleDish): Product {
     const draft = createProductDraft({
       id: createId(),
       categoryId: categories.find(({name}) => name === dish.category)?.id,
@@ -47,6 +47,6 @@ export function createSampleCatalog(updatedAt: string): SampleCatalog {
   return {
     categories,
     modifierGroups,
-    items: DISHES.map(dish => ({dish, product: createProduct(dish)})),
+    items: DISHES.map(dish => ({dish, product: buildDishProduct(dish)})),
   };
 }

@@ -8,7 +8,7 @@ import {EVENTS} from './events';
 import type {SimulatedAccount} from './ledger';
 import type {SimulatedPhone} from './phone';
 import {checkServer, readServerSnapshot} from './serverChecks';
-import {createProduct} from './userActions';
+import {createRandomProduct} from './userActions';
 import type {World} from './world';
 
 const STEP_COUNT = 400;
@@ -21,7 +21,7 @@ async function createStore(world: World, phone: SimulatedPhone, account: Simulat
   await phone.device.dispatch(createEmptyStore());
   await world.sync(phone);
   for (let index = 0; index < INITIAL_PRODUCT_COUNT; index++) {
-    const action = {name: 'add product', weight: 1, isPushed: true, create: createProduct};
+    const action = {name: 'add product', weight: 1, isPushed: true, create: createRandomProduct};
     await world.performAction(phone, action);
   }
   await world.sync(phone);

@@ -45,7 +45,7 @@ export interface UserAction {
   create(context: ActionContext): AppThunk<unknown> | undefined | Promise<AppThunk | undefined>;
 }
 
-export function createProduct({random}: ActionContext): AppThunk {
+export function createRandomProduct({random}: ActionContext): AppThunk {
   const variant = {id: random.createUuid(), name: 'Large', priceDelta: 2000, tracksStock: true};
   const product = createProductDraft({
     id: random.createUuid(),
@@ -181,7 +181,7 @@ export const USER_ACTIONS: UserAction[] = [
   {name: 'void', weight: 3, isPushed: true, create: voidStoredSale},
   {name: 'repay', weight: 4, isPushed: true, create: repay},
   {name: 'restock', weight: 2, isPushed: true, create: restock},
-  {name: 'add product', weight: 1, isPushed: true, create: createProduct},
+  {name: 'add product', weight: 1, isPushed: true, create: createRandomProduct},
   {name: 'edit product', weight: 2, isPushed: true, create: editProduct},
   {
     name: 'take cash out',

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Sale} from '../../src/models/types';
 
 /** Returns a one-line cash sale of `total` at noon in Jakarta, as a pull would deliver it. */
-export function createSale({
+export function createTestSale({
   total = 10_000,
   businessDate = '2027-01-10',
   ...fields

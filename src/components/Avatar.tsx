@@ -16,7 +16,7 @@ interface AvatarProps {
   tone?: keyof typeof AVATAR_TONES;
 }
 
-function getInitials(name: string): string {
+function abbreviateName(name: string): string {
   const words = name.trim().split(/\s+/);
   const characters = words.length > 1 ? words.map(word => [...word][0]) : [...name.trim()];
   return characters.slice(0, 2).join('').toUpperCase();
@@ -33,7 +33,7 @@ export function Avatar({name, size = 44, tone = 'primary'}: AvatarProps) {
         allowFontScaling={false}
         color={foreground}
         style={[styles.initials, {fontSize: size * 0.34, lineHeight: size * 0.5}]}>
-        {getInitials(name)}
+        {abbreviateName(name)}
       </AppText>
     </View>
   );

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Paging} from '../hooks/useServerPaging';
 import {Banner} from './Banner';
 import {Button} from './Button';
-import {SkeletonList} from './Skeleton';
+import {RowListSkeleton} from './Skeleton';
 
 /** Ends a list that is paged from the server. `offlineMessage` says what the list then lacks. */
 export function PagingFooter({paging, offlineMessage}: {paging: Paging; offlineMessage: string}) {
@@ -11,7 +11,7 @@ export function PagingFooter({paging, offlineMessage}: {paging: Paging; offlineM
   const retryAction = {label: t('common.retry'), onPress: paging.retry};
   switch (paging.status) {
     case 'loading':
-      return <SkeletonList rowCount={2} />;
+      return <RowListSkeleton rowCount={2} />;
     case 'hasMore':
       return (
         <Button variant="text" label={t('records.paging.loadMore')} onPress={paging.loadMore} />

@@ -47,7 +47,7 @@ export function SkeletonGroup({children}: {children: ReactNode}) {
   );
 }
 
-export function SkeletonList({rowCount = 5}: {rowCount?: number}) {
+export function RowListSkeleton({rowCount = 5}: {rowCount?: number}) {
   return (
     <SkeletonGroup>
       <RowGroup>

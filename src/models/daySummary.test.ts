@@ -1,4 +1,4 @@
-import {createSale} from '../../dev/testing/sales';
+import {createTestSale} from '../../dev/testing/sales';
 import {addLineToProductTotals, addSaleToDayTotals, createDayTotals} from './daySummary';
 
 const SPLIT_PAYMENT = [
@@ -13,7 +13,7 @@ function summarizeSale(sale) {
 }
 
 test('counts a split payment as one sale, with each part under its method', () => {
-  expect(summarizeSale(createSale({transactions: SPLIT_PAYMENT}))).toMatchObject({
+  expect(summarizeSale(createTestSale({transactions: SPLIT_PAYMENT}))).toMatchObject({
     revenue: 10_000,
     saleCount: 1,
     cashTaken: 4000,
@@ -22,7 +22,7 @@ test('counts a split payment as one sale, with each part under its method', () =
 });
 
 test('leaves a voided sale out of revenue, but not out of the cash taken', () => {
-  expect(summarizeSale(createSale({void: {reason: 'Wrong item'}}))).toMatchObject({
+  expect(summarizeSale(createTestSale({void: {reason: 'Wrong item'}}))).toMatchObject({
     revenue: 0,
     saleCount: 0,
     voidCount: 1,
@@ -32,20 +32,20 @@ test('leaves a voided sale out of revenue, but not out of the cash taken', () =>
 });
 
 test('counts a discount above the subtotal only as far as it applied', () => {
-  expect(summarizeSale(createSale({total: 0, subtotal: 5000, discount: 8000})).discountTotal).toBe(
-    5000,
-  );
+  expect(
+    summarizeSale(createTestSale({total: 0, subtotal: 5000, discount: 8000})).discountTotal,
+  ).toBe(5000);
 });
 
 test('counts a sale as paid twice only until it is voided', () => {
-  const sale = createSale({isPaidTwice: true});
+  const sale = createTestSale({isPaidTwice: true});
 
   expect(summarizeSale(sale).paidTwiceCount).toBe(1);
   expect(summarizeSale({...sale, void: {reason: 'Paid twice'}}).paidTwiceCount).toBe(0);
 });
 
 test('subtracting a sale restores the empty totals', () => {
-  const sale = createSale({transactions: SPLIT_PAYMENT, isPaidTwice: true});
+  const sale = createTestSale({transactions: SPLIT_PAYMENT, isPaidTwice: true});
   const totals = summarizeSale(sale);
 
   addSaleToDayTotals(totals, sale, -1);
@@ -54,7 +54,7 @@ test('subtracting a sale restores the empty totals', () => {
 });
 
 test('drops a product whose only line is subtracted', () => {
-  const [line] = createSale().lines;
+  const [line] = createTestSale().lines;
   const totalsByKey = {};
   addLineToProductTotals(totalsByKey, line, 1);
 

@@ -1,11 +1,11 @@
-import {createSale} from '../../dev/testing/sales';
+import {createTestSale} from '../../dev/testing/sales';
 import {toSaleEntry} from './sale';
 import {createSaleFilter, filterSaleEntries} from './saleFilter';
 
 const ENTRIES = [
-  createSale({id: 'first', number: 12, deviceLetter: 'A', name: 'Café table'}),
-  createSale({id: 'second', number: 12, deviceLetter: 'B', isPaidTwice: true}),
-  createSale({
+  createTestSale({id: 'first', number: 12, deviceLetter: 'A', name: 'Café table'}),
+  createTestSale({id: 'second', number: 12, deviceLetter: 'B', isPaidTwice: true}),
+  createTestSale({
     id: 'third',
     number: 120,
     transactions: [

@@ -1,9 +1,9 @@
-import {createSale} from '../../dev/testing/sales';
+import {createTestSale} from '../../dev/testing/sales';
 import {toSaleEntry} from './sale';
 import {combineSaleSources} from './saleList';
 
-const recentSale = createSale();
-const olderSale = createSale({businessDate: '2026-11-01'});
+const recentSale = createTestSale();
+const olderSale = createTestSale({businessDate: '2026-11-01'});
 const recentDay = {key: '2027-01-10', revenue: 10_000, saleCount: 1};
 const olderDay = {key: '2026-11-01', revenue: 30_000, saleCount: 3};
 const stored = {entries: [toSaleEntry(recentSale)], days: [recentDay], hasMore: false};

@@ -1,7 +1,7 @@
 import {createProductDraft} from './product';
 import {calculateAdjustmentDelta, getStockStatus, getTotalStock} from './stock';
 
-function createProduct(fields = {}) {
+function createTestProduct(fields = {}) {
   return createProductDraft({
     id: 'tea',
     name: 'Tea',
@@ -21,29 +21,31 @@ test.each([
   [0, 'low'],
   [-1000, 'negative'],
 ])('a level of %i thousandths with a threshold of 3 is %s', (level, expected) => {
-  expect(getStockStatus(createProduct(), {tea: level})).toBe(expected);
+  expect(getStockStatus(createTestProduct(), {tea: level})).toBe(expected);
 });
 
 test('ignores the old level of a product that no longer tracks stock', () => {
-  expect(getStockStatus(createProduct({tracksStock: false}), {tea: -1000})).toBe('untracked');
+  expect(getStockStatus(createTestProduct({tracksStock: false}), {tea: -1000})).toBe('untracked');
 });
 
 test('is low when one variant is, however large the total', () => {
-  const product = createProduct({variants: [regular, large]});
+  const product = createTestProduct({variants: [regular, large]});
 
   expect(getStockStatus(product, {tea: 90_000, large: 1000})).toBe('low');
 });
 
 test("ignores the product's empty level when every variant has its own stock", () => {
-  expect(getStockStatus(createProduct({variants: [large]}), {large: 40_000})).toBe('available');
+  expect(getStockStatus(createTestProduct({variants: [large]}), {large: 40_000})).toBe('available');
 });
 
 test("counts the product's empty level while a variant draws on it", () => {
-  expect(getStockStatus(createProduct({variants: [regular, large]}), {large: 40_000})).toBe('low');
+  expect(getStockStatus(createTestProduct({variants: [regular, large]}), {large: 40_000})).toBe(
+    'low',
+  );
 });
 
 test('totals only the levels that are tracked', () => {
-  const product = createProduct({variants: [regular, large]});
+  const product = createTestProduct({variants: [regular, large]});
 
   expect(getTotalStock(product, {tea: 5000, regular: 7000, large: 2000})).toBe(7000);
 });

@@ -20,7 +20,7 @@ export interface Payment {
   transactions: Transaction[];
 }
 
-function createSale({stamp}: UserActionContext, order: Order, payment: Payment): Sale {
+function buildSale({stamp}: UserActionContext, order: Order, payment: Payment): Sale {
   const totals = calculateOrderTotals(order);
   return {
     id: payment.saleId,
@@ -53,7 +53,7 @@ export function completeSale(payment: Payment): AppThunk<Sale> {
       throw new ActionError('totalChanged', `sale ${payment.saleId} is no longer in the cart`);
     }
     const {order, startsPreparation} = createCartOrder(context);
-    const sale = createSale(context, order, payment);
+    const sale = buildSale(context, order, payment);
     const receivable = createReceivable(sale);
     if (receivable) {
       const openCount = Object.keys(state.receivables.byId).length;

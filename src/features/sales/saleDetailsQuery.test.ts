@@ -1,11 +1,11 @@
 import {receiveChanges} from '../../../dev/testing/offlineDevice';
-import {createSale} from '../../../dev/testing/sales';
+import {createTestSale} from '../../../dev/testing/sales';
 import {ScriptedServer} from '../../../dev/testing/scriptedServer';
 import {calculateRefund, createReceivable} from '../../models/receivable';
 import {recordRepayment} from '../receivables/thunks';
 import {loadSaleDetails} from './saleDetailsQuery';
 
-const OLD_SALE = createSale({
+const OLD_SALE = createTestSale({
   total: 40_000,
   businessDate: '2026-06-01',
   transactions: [{method: 'receivable', amount: 40_000, customerName: 'Budi'}],

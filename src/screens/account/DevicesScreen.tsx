@@ -13,7 +13,7 @@ import {
   RowGroup,
   Screen,
   showToast,
-  SkeletonList,
+  RowListSkeleton,
   StackHeader,
 } from '../../components';
 import {useListDevicesQuery} from '../../features/account/devicesQuery';
@@ -81,7 +81,7 @@ export function DevicesScreen() {
       return <FailureState onRetry={refetch} />;
     }
     if (!devices) {
-      return <SkeletonList rowCount={2} />;
+      return <RowListSkeleton rowCount={2} />;
     }
     return (
       <>

@@ -6,7 +6,7 @@ import {
   ErrorState,
   OfflineState,
   Screen,
-  SkeletonList,
+  RowListSkeleton,
   StackHeader,
 } from '../../components';
 import {DayList} from '../../components/DayList';
@@ -30,7 +30,7 @@ export function DeletionHistoryScreen() {
       return <ErrorState onRetry={hasReadFailed ? retryRead : paging.retry} />;
     }
     if (!logs || paging.status === 'loading') {
-      return <SkeletonList />;
+      return <RowListSkeleton />;
     }
     if (paging.status === 'offline') {
       return (

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {actAs, addProduct, sellProduct} from '../../../dev/testing/actions';
 import {receiveChanges} from '../../../dev/testing/offlineDevice';
-import {createSale} from '../../../dev/testing/sales';
+import {createTestSale} from '../../../dev/testing/sales';
 import {press, startTestApp} from '../../../dev/testing/testApp';
 
 let app;
@@ -18,7 +18,7 @@ async function sellTea(quantity, transaction = {}) {
 }
 
 function receiveYesterdaySale(time, total) {
-  const sale = createSale({
+  const sale = createTestSale({
     businessDate: '2027-01-09',
     paidAt: `2027-01-09T${time}:00+07:00`,
     total,

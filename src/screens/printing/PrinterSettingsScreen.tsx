@@ -6,7 +6,7 @@ import {
   ErrorState,
   Screen,
   showToast,
-  SkeletonList,
+  RowListSkeleton,
   StackHeader,
 } from '../../components';
 import type {PrinterSettings} from '../../features/printing/printerSettings';
@@ -38,7 +38,7 @@ export function PrinterSettingsScreen() {
   if (!settings || !lookup) {
     return (
       <Screen header={header}>
-        <SkeletonList rowCount={3} />
+        <RowListSkeleton rowCount={3} />
       </Screen>
     );
   }

@@ -16,7 +16,7 @@ import {
   ProductThumbnail,
   Row,
   Screen,
-  SkeletonList,
+  RowListSkeleton,
   StackHeader,
   ValueRow,
 } from '../../components';
@@ -72,7 +72,7 @@ function StockHistory({product}: {product: Product}) {
 
   function renderEmptyState() {
     if (paging.status === 'loading') {
-      return <SkeletonList />;
+      return <RowListSkeleton />;
     }
     if (paging.status === 'offline') {
       return <OfflineState message={t('products.history.offline')} onRetry={paging.retry} />;

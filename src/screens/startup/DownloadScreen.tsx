@@ -5,7 +5,7 @@ import {
   EmptyState,
   OfflineState,
   Screen,
-  SkeletonList,
+  RowListSkeleton,
 } from '../../components';
 import {selectIsOffline} from '../../features/sync/selectors';
 import {syncNow} from '../../features/sync/thunks';
@@ -29,7 +29,7 @@ export function DownloadScreen() {
         <EmptyState
           title={t('common.startup.downloadingTitle')}
           message={t('common.startup.downloadingMessage')}>
-          <SkeletonList rowCount={2} />
+          <RowListSkeleton rowCount={2} />
         </EmptyState>
       )}
     </Screen>

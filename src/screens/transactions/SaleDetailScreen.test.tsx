@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {actAs, addProduct, sellProduct} from '../../../dev/testing/actions';
-import {createSale} from '../../../dev/testing/sales';
+import {createTestSale} from '../../../dev/testing/sales';
 import {fill, press, startTestApp} from '../../../dev/testing/testApp';
 import {recordRepayment} from '../../features/receivables/thunks';
 import {syncNow} from '../../features/sync/thunks';
@@ -100,7 +100,7 @@ test('a manager without canDelete has no void button', async () => {
 test('offline, a sale that the phone does not hold says so', async () => {
   app.services.network.setConnected(false);
 
-  await app.render('SaleDetail', {saleId: createSale().id});
+  await app.render('SaleDetail', {saleId: createTestSale().id});
 
   expect(await screen.findByText(/older than the days on this phone/)).toBeVisible();
 });

@@ -9,7 +9,7 @@ import {
   OfflineState,
   Row,
   Screen,
-  SkeletonList,
+  RowListSkeleton,
   StackHeader,
 } from '../../components';
 import {useGetSaleDetailsQuery} from '../../features/sales/saleDetailsQuery';
@@ -37,7 +37,7 @@ export function SaleDetailScreen() {
 
   function renderPlaceholder() {
     if (isFetching) {
-      return <SkeletonList rowCount={4} />;
+      return <RowListSkeleton rowCount={4} />;
     }
     if (error) {
       return isOfflineError(error) ? (

@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {actAs, addProduct, sellProduct} from '../../../dev/testing/actions';
 import {receiveChanges} from '../../../dev/testing/offlineDevice';
-import {createSale} from '../../../dev/testing/sales';
+import {createTestSale} from '../../../dev/testing/sales';
 import {fill, press, startTestApp} from '../../../dev/testing/testApp';
 
 const LONG_RANGE = {from: '2026-10-01', to: '2027-01-10'};
@@ -16,10 +16,10 @@ beforeEach(async () => {
     {method: 'receivable', amount: 22_000, customerName: 'Budi'},
   ];
   const sales = [
-    createSale({number: 1, total: 10_000}),
-    createSale({number: 2, total: 30_000, transactions}),
-    createSale({number: 3, total: 7000, void: {reason: 'Wrong item'}}),
-    createSale({number: 4, total: 5000, businessDate: '2027-01-09'}),
+    createTestSale({number: 1, total: 10_000}),
+    createTestSale({number: 2, total: 30_000, transactions}),
+    createTestSale({number: 3, total: 7000, void: {reason: 'Wrong item'}}),
+    createTestSale({number: 4, total: 5000, businessDate: '2027-01-09'}),
   ];
   await app.dispatch(receiveChanges({sales}));
 });
@@ -93,7 +93,7 @@ test('a search without a match can be cleared', async () => {
 });
 
 test('the notice of an order paid twice leads to it, even outside the range', async () => {
-  const sale = createSale({number: 9, businessDate: '2026-12-20', isPaidTwice: true});
+  const sale = createTestSale({number: 9, businessDate: '2026-12-20', isPaidTwice: true});
   await app.dispatch(receiveChanges({sales: [sale]}));
   await app.render('History');
 

@@ -8,7 +8,7 @@ import {
   ErrorState,
   IconButton,
   Screen,
-  SkeletonList,
+  RowListSkeleton,
   TabHeader,
 } from '../../components';
 import {DayList} from '../../components/DayList';
@@ -75,7 +75,7 @@ export function TransactionsScreen() {
     if (hasReadFailed) {
       return <ErrorState onRetry={retryRead} />;
     }
-    return list ? <EmptySaleList controls={controls} paging={paging} /> : <SkeletonList />;
+    return list ? <EmptySaleList controls={controls} paging={paging} /> : <RowListSkeleton />;
   }
 
   const hasRows = list !== undefined && list.entries.length > 0 && !hasReadFailed;

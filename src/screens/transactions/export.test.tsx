@@ -3,7 +3,7 @@ import {read, utils} from 'xlsx';
 
 import {actAs, addProduct, sellProduct} from '../../../dev/testing/actions';
 import {receiveChanges} from '../../../dev/testing/offlineDevice';
-import {createSale} from '../../../dev/testing/sales';
+import {createTestSale} from '../../../dev/testing/sales';
 import {press, startTestApp} from '../../../dev/testing/testApp';
 import {exportTransactions} from '../../features/export/exportTransactions';
 import {syncNow} from '../../features/sync/thunks';
@@ -37,7 +37,7 @@ async function readSharedRows() {
 
 test('exports all 230 sales while the list has loaded only 50', async () => {
   const sales = createRange(0, 230).map(index =>
-    createSale({businessDate: index < 50 ? '2027-01-10' : '2027-01-08'}),
+    createTestSale({businessDate: index < 50 ? '2027-01-10' : '2027-01-08'}),
   );
   await app.dispatch(receiveChanges({sales}));
 
@@ -82,7 +82,7 @@ test('31 days need no PRO', async () => {
 test('a range with over 10,000 rows comes from the server', async () => {
   const transactions = Array(10).fill({method: 'transfer', amount: 1000});
   await app.dispatch(
-    receiveChanges({sales: createRange(0, 1001).map(() => createSale({transactions}))}),
+    receiveChanges({sales: createRange(0, 1001).map(() => createTestSale({transactions}))}),
   );
 
   const result = await app.dispatch(exportTransactions(TODAY));

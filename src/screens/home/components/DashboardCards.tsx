@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner, Column, Row, StatCard} from '../../../components';
+import {Banner, Column, Row, MetricCard} from '../../../components';
 import {selectProducts} from '../../../features/catalog/selectors';
-import type {Dashboard} from '../../../features/dashboard/dashboardQuery';
+import type {DashboardTotals} from '../../../features/dashboard/dashboardQuery';
 import {useAppSelector} from '../../../hooks/redux';
 import {useLayout} from '../../../hooks/useLayout';
 import {useMoney} from '../../../hooks/useMoney';
@@ -18,7 +18,7 @@ import {RevenueCard} from './RevenueCard';
 import {StatPair} from './StatPair';
 import {TopProductsCard} from './TopProductsCard';
 
-export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: Dashboard}) {
+export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: DashboardTotals}) {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const {formatMoney, formatQuantity} = useMoney();
@@ -28,7 +28,7 @@ export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: 
   const paidTwiceCount = sumBy(days, day => day.paidTwiceCount);
   const openToday = () => navigate('History', {range: 'today'});
   const countCard = (
-    <StatCard
+    <MetricCard
       label={t('records.home.saleCount')}
       value={formatQuantity(todayTotals.saleCount * THOUSANDTHS_PER_UNIT)}
       onPress={openToday}
@@ -40,7 +40,7 @@ export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: 
       <>
         <FirstProductCard />
         <StatPair>
-          <StatCard
+          <MetricCard
             label={t('records.home.revenue')}
             value={formatMoney(todayTotals.revenue)}
             onPress={openToday}
@@ -65,7 +65,7 @@ export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: 
       <RevenueCard days={days} onPress={openToday} />
       <StatPair>
         {countCard}
-        <StatCard
+        <MetricCard
           label={t('records.home.averageTicket')}
           value={formatMoney(calculateAverageTicket(todayTotals))}
           onPress={openToday}

@@ -7,7 +7,7 @@ import {
   EmptyState,
   ErrorState,
   OfflineState,
-  SkeletonList,
+  RowListSkeleton,
 } from '../../../components';
 import {usePreviewMenuMutation} from '../../../features/menuImport/menuPreviewApi';
 import {isOfflineError, translateError} from '../../../i18n/translateError';
@@ -64,7 +64,7 @@ export function ReadingStep({menu, onBack}: {menu: ChosenMenu; onBack(): void}) 
     return (
       <StepScreen {...stepProps}>
         <Banner tone="primary" icon="text-search" message={t('menuImport.reading')} />
-        <SkeletonList />
+        <RowListSkeleton />
       </StepScreen>
     );
   }

@@ -7,7 +7,7 @@ import {
   ErrorState,
   GroupItem,
   NoResultsState,
-  SkeletonList,
+  RowListSkeleton,
 } from '../../../components';
 import {PagingFooter} from '../../../components/PagingFooter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
@@ -28,7 +28,7 @@ export function ClosedReceivableList({header, today, search, onClearSearch}: Rec
 
   function renderEmptyState() {
     if (isLoading) {
-      return <SkeletonList rowCount={4} />;
+      return <RowListSkeleton rowCount={4} />;
     }
     if (storedQuery.isError) {
       return <ErrorState onRetry={storedQuery.refetch} />;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {AmountText, AppText, Banner, GradientCard, Row, StatCard} from '../../../components';
+import {AmountText, AppText, Banner, GradientCard, Row, MetricCard} from '../../../components';
 import {TrendBadge} from '../../../components/TrendBadge';
 import {useMoney} from '../../../hooks/useMoney';
 import {useDateFormat} from '../../../i18n/useDateFormat';
@@ -28,7 +28,7 @@ export function SummaryCards({report, previous, previousRange}: SummaryCardsProp
 
   function renderStat(label: string, formatValue: (totals: SalesReport) => string) {
     const caption = previous && t('reports.previous', {value: formatValue(previous)});
-    return <StatCard label={label} value={formatValue(report)} caption={caption} />;
+    return <MetricCard label={label} value={formatValue(report)} caption={caption} />;
   }
 
   return (

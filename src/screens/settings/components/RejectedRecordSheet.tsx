@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {AppText, Banner, ListRow, RowGroup, Sheet, SkeletonList} from '../../../components';
+import {AppText, Banner, ListRow, RowGroup, Sheet, RowListSkeleton} from '../../../components';
 import {
   useListRejectedActionsQuery,
   type RejectedRecord,
@@ -24,7 +24,7 @@ export function RejectedRecordSheet({record, onClose}: {record: RejectedRecord; 
       onClose={onClose}
       footer={<RejectionButtons records={[record]} onDone={onClose} />}>
       <Banner tone="danger" message={describeReason(record.code)} />
-      {isLoading && <SkeletonList rowCount={1} />}
+      {isLoading && <RowListSkeleton rowCount={1} />}
       <RowGroup>
         {actions.map((action, index) => (
           <ListRow key={index} title={describeAction(action)} />

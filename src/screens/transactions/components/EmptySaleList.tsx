@@ -6,7 +6,7 @@ import {
   ErrorState,
   NoResultsState,
   OfflineState,
-  SkeletonList,
+  RowListSkeleton,
 } from '../../../components';
 import {useStoredDaysMessage, type Paging} from '../../../hooks/useServerPaging';
 import {usePermission} from '../../../hooks/redux';
@@ -27,7 +27,7 @@ export function EmptySaleList({controls, paging}: {controls: ListControls; pagin
     return <ErrorState onRetry={paging.retry} />;
   }
   if (paging.status !== 'complete') {
-    return <SkeletonList />;
+    return <RowListSkeleton />;
   }
   if (controls.filter.search) {
     return (

@@ -5,7 +5,7 @@ import {AmountText} from './AmountText';
 import {AppText} from './AppText';
 import {Card} from './Card';
 
-interface StatCardProps {
+interface MetricCardProps {
   label: string;
   value: string;
   caption?: string;
@@ -14,7 +14,7 @@ interface StatCardProps {
 }
 
 /** A labelled figure. Cards in one `Row` share its width. */
-export function StatCard({label, value, caption, color, onPress}: StatCardProps) {
+export function MetricCard({label, value, caption, color, onPress}: MetricCardProps) {
   return (
     <Card onPress={onPress} style={styles.card}>
       <AppText variant="label">{label}</AppText>
