@@ -25,7 +25,7 @@ function applyRow(store: FakeStore, {id, action}: PushRow): Schemas['PushResult'
 /** An in-memory server for sign-in, store creation, sync and referral claims. */
 export function createFakeServer(clock: Pick<Clock, 'getTimeMs'>) {
   const accounts = new FakeAccounts(clock);
-  const respond = (body: unknown): FakeResponse => ({status: 200, body});
+  const createResponse = (body: unknown): FakeResponse => ({status: 200, body});
 
   function getCaller({authorization = ''}: FakeRequest) {
     const caller = accounts.callersByToken.get(authorization.replace('Bearer ', ''));
@@ -63,37 +63,38 @@ export function createFakeServer(clock: Pick<Clock, 'getTimeMs'>) {
   const routes: Record<string, FakeRoute> = {
     'GET /dev/mail'({query: {email = ''}}) {
       const code = accounts.codesByEmail.get(email.toLowerCase());
-      return code ? respond({code}) : {status: 404};
+      return code ? createResponse({code}) : {status: 404};
     },
     'POST /auth/login'({body}) {
       const session = accounts.logIn(body as Schemas['LoginRequest']);
-      return session ? respond(session) : {status: 202};
+      return session ? createResponse(session) : {status: 202};
     },
-    'POST /auth/renew': request => respond(accounts.createSession(getCaller(request))),
+    'POST /auth/renew': request => createResponse(accounts.createSession(getCaller(request))),
     'POST /store'(request) {
       const caller = getCaller(request);
       caller.user.store ??= new FakeStore(request.body as Schemas['StoreSetup']);
-      return respond(toAccount(caller));
+      return createResponse(toAccount(caller));
     },
     'POST /sync/push'(request) {
       const store = getStore(request);
       const {rows} = request.body as Schemas['PushRequest'];
-      return respond({results: rows.map(row => applyRow(store, row))});
+      return createResponse({results: rows.map(row => applyRow(store, row))});
     },
-    'GET /sync/pull': request => respond(pullChanges(request)),
-    'GET /sales': request => respond(listSales(getStore(request), request.query)),
-    'GET /deletion-logs': request => respond(listDeletionLogs(getStore(request), request.query)),
+    'GET /sync/pull': request => createResponse(pullChanges(request)),
+    'GET /sales': request => createResponse(listSales(getStore(request), request.query)),
+    'GET /deletion-logs': request =>
+      createResponse(listDeletionLogs(getStore(request), request.query)),
     'POST /sync/lookup'(request) {
       const store = getStore(request);
       const {ids} = request.body as Schemas['LookupRequest'];
-      return respond(
+      return createResponse(
         store.toChanges(store.listEntries().filter(({record}) => ids.includes(record.id))),
       );
     },
     'POST /referrals/claim'(request) {
       const caller = getCaller(request);
       accounts.claimReferral(caller.user, (request.body as Schemas['ReferralClaim']).code);
-      return respond(toAccount(caller));
+      return createResponse(toAccount(caller));
     },
   };
 

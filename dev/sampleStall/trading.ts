@@ -68,8 +68,8 @@ export function createSampleTrading(
   const ledger = new SampleLedger(catalog, clock.getUtcOffsetMinutes());
   const nowMs = clock.getTimeMs();
   const elapsedTodayMs = (nowMs + clock.getUtcOffsetMinutes() * MS_PER_MINUTE) % MS_PER_DAY;
-  const asOwner = (timeMs: number): Moment => ({timeMs, employeeId: employeeIds[0]});
-  const today = ledger.createStamp(asOwner(nowMs)).businessDate;
+  const createOwnerMoment = (timeMs: number): Moment => ({timeMs, employeeId: employeeIds[0]});
+  const today = ledger.createStamp(createOwnerMoment(nowMs)).businessDate;
   const weightedItems = catalog.items.flatMap(item =>
     Array.from({length: item.dish.popularity}, () => item),
   );
@@ -98,7 +98,10 @@ export function createSampleTrading(
       {length: saleCount},
       () => pickItem(SALE_HOURS) + pickItem(SALE_HOURS) / 23,
     );
-    ledger.recordCash(asOwner(getTimeMs(daysAgo, 6.5)), {kind: 'opening', amount: 200_000});
+    ledger.recordCash(createOwnerMoment(getTimeMs(daysAgo, 6.5)), {
+      kind: 'opening',
+      amount: 200_000,
+    });
     hours
       .sort((a, b) => a - b)
       .forEach((hour, index) => {
@@ -110,13 +113,13 @@ export function createSampleTrading(
         });
         if (isVoided) {
           ledger.voidCashSale(
-            asOwner(moment.timeMs + 1000),
+            createOwnerMoment(moment.timeMs + 1000),
             sale,
             pickItem(['Rang up the wrong dish', 'Customer left']),
           );
         }
       });
-    ledger.recordCash(asOwner(getTimeMs(daysAgo, 10)), {
+    ledger.recordCash(createOwnerMoment(getTimeMs(daysAgo, 10)), {
       kind: 'out',
       amount: pickItem([15_000, 25_000]),
       note: pickItem(['Ice', 'Gas refill', 'Chillies']),
@@ -133,31 +136,36 @@ export function createSampleTrading(
   }: (typeof DEBTS)[number]): void {
     const dueDate = dueInDays === undefined ? undefined : shiftDate(today, dueInDays);
     const sale = ledger.sell(
-      asOwner(getTimeMs(daysAgo, 21)),
+      createOwnerMoment(getTimeMs(daysAgo, 21)),
       [ledger.createLine(dishName, quantity)],
       {payment: {method: 'receivable', customerName, dueDate}},
     );
     if (repaidAmount > 0) {
-      ledger.repay(asOwner(getTimeMs(daysAgo - 1, 17)), sale, repaidAmount);
+      ledger.repay(createOwnerMoment(getTimeMs(daysAgo - 1, 17)), sale, repaidAmount);
     }
   }
 
   function recordWaitingOrders(): void {
-    const minutesAgo = (minuteCount: number) => asOwner(nowMs - minuteCount * MS_PER_MINUTE);
-    const cancelledOrder = ledger.saveOrder(minutesAgo(25), 'Table 4', [
+    const createRecentMoment = (minuteCount: number) =>
+      createOwnerMoment(nowMs - minuteCount * MS_PER_MINUTE);
+    const cancelledOrder = ledger.saveOrder(createRecentMoment(25), 'Table 4', [
       ledger.createLine('Gado-Gado', 2),
     ]);
-    ledger.cancelOrder(minutesAgo(20), cancelledOrder, 'Could not wait');
-    ledger.saveOrder(minutesAgo(14), 'Table 2', [
+    ledger.cancelOrder(createRecentMoment(20), cancelledOrder, 'Could not wait');
+    ledger.saveOrder(createRecentMoment(14), 'Table 2', [
       ledger.createLine('Mie Ayam', 2, {note: 'No spring onion'}),
       ledger.createLine('Es Jeruk', 2),
     ]);
-    ledger.sell(minutesAgo(6), [ledger.createLine('Sate Ayam', 1, {note: 'Sauce on the side'})], {
-      name: 'Takeaway, Dewi',
-      payment: {method: 'ewallet'},
-      isInProgress: true,
-    });
-    ledger.saveOrder(minutesAgo(1), 'Table 5', [ledger.createLine('Bakso Urat', 3)]);
+    ledger.sell(
+      createRecentMoment(6),
+      [ledger.createLine('Sate Ayam', 1, {note: 'Sauce on the side'})],
+      {
+        name: 'Takeaway, Dewi',
+        payment: {method: 'ewallet'},
+        isInProgress: true,
+      },
+    );
+    ledger.saveOrder(createRecentMoment(1), 'Table 5', [ledger.createLine('Bakso Urat', 3)]);
   }
 
   for (let daysAgo = DAY_COUNT - 1; daysAgo >= 0; daysAgo -= 1) {

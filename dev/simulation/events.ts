@@ -13,7 +13,7 @@ interface SimulationEvent {
   run(world: World, phone: SimulatedPhone): unknown;
 }
 
-async function act(world: World, phone: SimulatedPhone): Promise<void> {
+async function performRandomAction(world: World, phone: SimulatedPhone): Promise<void> {
   const action = world.random.pickWeighted(USER_ACTIONS);
   await (action && world.performAction(phone, action));
 }
@@ -54,7 +54,7 @@ async function restartServer(world: World): Promise<void> {
 }
 
 export const EVENTS: SimulationEvent[] = [
-  {name: 'user action', weight: 180, run: act},
+  {name: 'user action', weight: 180, run: performRandomAction},
   {name: 'delivery', weight: 160, run: world => world.deliverMessage()},
   {name: 'timer', weight: 30, run: (_, phone) => phone.services.clock.advance(20_000)},
   {name: 'rejection check', weight: 10, run: resolveRejection},

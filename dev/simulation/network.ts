@@ -68,7 +68,7 @@ export class SimulatedNetwork {
     answer: (outcome: AxiosResponse | Promise<AxiosResponse>) => void,
   ): Promise<void> {
     const fail = () => answer(Promise.reject(new AxiosError('Network Error', '', config)));
-    const sendUnanswered = () => this.send(config).then(ignore, ignore);
+    const sendUnanswered = () => this.send(config).then(ignoreOutcome, ignoreOutcome);
     if (this.drawFault('lost request', 0.06)) {
       return fail();
     }
@@ -83,7 +83,7 @@ export class SimulatedNetwork {
       this.messages.push(sendUnanswered);
     }
     const outcome = this.send(config);
-    await outcome.catch(ignore);
+    await outcome.catch(ignoreOutcome);
     this.messages.push(this.drawFault('lost response', 0.08) ? fail : () => answer(outcome));
   }
 
@@ -115,4 +115,4 @@ export class SimulatedNetwork {
   }
 }
 
-function ignore(): void {}
+function ignoreOutcome(): void {}

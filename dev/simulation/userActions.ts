@@ -75,7 +75,7 @@ function createTransactions(total: number, random: SeededRandom): Transaction[] 
   return random.pickItem(payments) ?? [];
 }
 
-function pay({device, account, random}: ActionContext): AppThunk | undefined {
+function payRandomly({device, account, random}: ActionContext): AppThunk | undefined {
   const {saleId, lines} = selectCart(device.state);
   const {total} = selectCartTotals(device.state);
   if (!saleId || lines.length === 0) {
@@ -174,7 +174,7 @@ export const USER_ACTIONS: UserAction[] = [
   {name: 'add to cart', weight: 18, isPushed: false, create: addToCart},
   {name: 'edit cart', weight: 3, isPushed: false, create: editCart},
   {name: 'open order', weight: 7, isPushed: false, create: actOnOrder(openOrder)},
-  {name: 'pay', weight: 11, isPushed: true, create: pay},
+  {name: 'pay', weight: 11, isPushed: true, create: payRandomly},
   {name: 'save order', weight: 9, isPushed: true, create: saveOrder},
   {name: 'cancel order', weight: 1, isPushed: true, create: actOnOrder(cancelOrder)},
   {name: 'mark ready', weight: 1, isPushed: true, create: actOnOrder(markOrderReady)},

@@ -10,7 +10,7 @@ import {getAccountDatabaseName} from '../storage/keys';
 import {ACCOUNT_MIGRATIONS, migrateDatabase} from '../storage/migrations';
 import {openSliceStorage} from '../storage/sliceStorage';
 import {createSyncScheduler} from '../sync/scheduler';
-import {createReduxStore, rehydrate, SLICE_NAMES, stateRestored} from './persistedStore';
+import {createReduxStore, rehydrateSlices, SLICE_NAMES, stateRestored} from './persistedStore';
 import type {ReduxStore} from './persistedStore';
 
 /** One account's Redux store, database, API client and sync loop. */
@@ -70,7 +70,7 @@ export async function openAccount(
     syncNow: () => scheduler.syncNow(),
   };
   const reduxStore = createReduxStore(sliceStorage, extra);
-  const persistor = await rehydrate(reduxStore, sliceStorage);
+  const persistor = await rehydrateSlices(reduxStore, sliceStorage);
   const {dispatch, getState, subscribe} = reduxStore;
   const scheduler = createSyncScheduler({...extra, dispatch, getState}, subscribe);
 

@@ -40,7 +40,10 @@ export function createReduxStore(storage: SliceStorage, extra: ThunkExtra) {
 
 export type ReduxStore = ReturnType<typeof createReduxStore>;
 
-export async function rehydrate(reduxStore: ReduxStore, storage: SliceStorage): Promise<Persistor> {
+export async function rehydrateSlices(
+  reduxStore: ReduxStore,
+  storage: SliceStorage,
+): Promise<Persistor> {
   const persistor = await new Promise<Persistor>(resolve => {
     const pendingPersistor = persistStore(reduxStore, null, () => resolve(pendingPersistor));
   });

@@ -44,7 +44,7 @@ func (repository *AccountRepository) ClaimReferral(ctx context.Context, claimerI
 }
 
 // lockReferralUsers locks both users, and returns the code's owner if the claim is allowed. A
-// second claim is refused before its code is judged, so it cannot be used to test codes.
+// second claim is refused before its code is checked, so it cannot be used to test codes.
 func lockReferralUsers(tx *gorm.DB, claimerID uuid.UUID, code string) (uuid.UUID, error) {
 	type lockedUser struct {
 		ID           uuid.UUID

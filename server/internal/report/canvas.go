@@ -78,8 +78,8 @@ func (c *canvas) encode() ([]byte, error) {
 	return content.Bytes(), nil
 }
 
-// reserve starts a new page unless height fits on this one, and reports whether it did.
-func (c *canvas) reserve(height float64) bool {
+// reserveHeight starts a new page unless height fits on this one, and reports whether it did.
+func (c *canvas) reserveHeight(height float64) bool {
 	isFull := c.pdf.GetY()+height > pageBottom
 	if isFull {
 		c.pdf.AddPage()
@@ -108,7 +108,7 @@ func (c *canvas) drawCell(text string, style textStyle, width, height float64, a
 
 func (c *canvas) drawLine(text string, style textStyle) {
 	height := style.sizePoints * 0.55
-	c.reserve(height)
+	c.reserveHeight(height)
 	c.drawCell(text, style, contentWidth, height, "L")
 	c.pdf.Ln(height)
 }
@@ -162,10 +162,10 @@ func (c *canvas) drawRow(cells []string, nameStyle, valueStyle textStyle) {
 // drawTable repeats the header on each page.
 func (c *canvas) drawTable(content table) {
 	c.pdf.Ln(rowHeight)
-	c.reserve(3 * rowHeight)
+	c.reserveHeight(3 * rowHeight)
 	c.drawRow(content.header, headingStyle, captionStyle)
 	for _, row := range content.rows {
-		if c.reserve(rowHeight) {
+		if c.reserveHeight(rowHeight) {
 			c.drawRow(content.header, headingStyle, captionStyle)
 		}
 		c.drawRow(row, bodyStyle, bodyStyle)
@@ -181,7 +181,7 @@ type bar struct {
 func (c *canvas) drawBarChart(title, caption string, bars []bar) {
 	const maxLabelCount = 12
 	c.pdf.Ln(rowHeight)
-	c.reserve(chartHeight + 3*rowHeight)
+	c.reserveHeight(chartHeight + 3*rowHeight)
 	c.drawRow([]string{title, caption}, headingStyle, captionStyle)
 	maxValue := max(1, findMaxValue(bars))
 	width := contentWidth / float64(len(bars))
