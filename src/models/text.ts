@@ -48,6 +48,12 @@ export function toNameKey(name: string): string {
   return cleanName(name).normalize('NFC').toLowerCase();
 }
 
+/** Returns false when one of `others` has `name`, apart from case and spacing. */
+export function isNameAvailable(name: string, others: readonly {name: string}[]): boolean {
+  const nameKey = toNameKey(name);
+  return others.every(other => toNameKey(other.name) !== nameKey);
+}
+
 /** Returns a key for substring search that ignores case, spacing and accents. */
 export function toSearchKey(text: string): string {
   return toNameKey(text)

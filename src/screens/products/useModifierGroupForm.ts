@@ -8,8 +8,8 @@ import {useNumberRules, useTextRules} from '../../components';
 import {useServices} from '../../context/ServicesContext';
 import {useMoneyFormat} from '../../hooks/redux';
 import {formatAmountInput} from '../../models/money';
+import {isNameAvailable} from '../../models/text';
 import type {ModifierGroup} from '../../models/types';
-import {isNameAvailable} from './isNameAvailable';
 
 /** An option's `price` is typed text, and is blank for a free option. */
 export function useModifierGroupForm(group: ModifierGroup | undefined) {

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
 import {useTextRules} from '../../components';
-import {toNameKey} from '../../models/text';
+import {isNameAvailable} from '../../models/text';
 
 /** Returns a name rule that refuses the names of the `records` other than `ownId`. */
 export function useUniqueNameRule(records: {id: string; name: string}[], ownId: string) {
   const {t} = useTranslation();
-  const usedKeys = records.filter(({id}) => id !== ownId).map(({name}) => toNameKey(name));
+  const others = records.filter(({id}) => id !== ownId);
   return useTextRules()
     .name()
-    .refine(name => !usedKeys.includes(toNameKey(name)), t('staff.duplicateName'));
+    .refine(name => isNameAvailable(name, others), t('staff.duplicateName'));
 }

@@ -10,8 +10,8 @@ import {deleteCategory, saveCategories} from '../../../features/catalog/category
 import {selectCategories} from '../../../features/catalog/selectors';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux';
 import {useAction} from '../../../hooks/useAction';
+import {isNameAvailable} from '../../../models/text';
 import type {Category} from '../../../models/types';
-import {isNameAvailable} from '../isNameAvailable';
 import {FormSheet} from './FormSheet';
 
 interface CategorySheetProps {

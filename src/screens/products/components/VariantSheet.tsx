@@ -16,8 +16,8 @@ import {
 import {useMoney} from '../../../hooks/useMoney';
 import {MAX_UNIT_PRICE} from '../../../models/limits';
 import {formatAmountInput, parseAmount} from '../../../models/money';
+import {isNameAvailable} from '../../../models/text';
 import type {UnitLabel} from '../../../models/types';
-import {isNameAvailable} from '../isNameAvailable';
 import type {StockCountText, VariantValues} from '../productFormValues';
 import {useStockCountRule} from '../useProductSchema';
 import {FormSheet} from './FormSheet';
