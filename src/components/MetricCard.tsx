@@ -15,9 +15,16 @@ interface MetricCardProps {
 
 /** A labelled figure. Cards in one `Row` share its width. */
 export function MetricCard({label, value, caption, color, onPress}: MetricCardProps) {
+  // Large text would break a long word in two.
+  const isOneWord = !label.includes(' ');
   return (
     <Card onPress={onPress} style={styles.card}>
-      <AppText variant="label">{label}</AppText>
+      <AppText
+        variant="label"
+        adjustsFontSizeToFit={isOneWord}
+        numberOfLines={isOneWord ? 1 : undefined}>
+        {label}
+      </AppText>
       <AmountText variant="title" color={color}>
         {value}
       </AmountText>
