@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary, type OptionsCommon} from 'react-native-image-picker';
 import type {Photo, PhotoPicker} from '../types';
+import {waitForDismissal} from './waitForDismissal';
 
 const BASE64_SIGNATURES: [string, Photo['contentType']][] = [
   ['/9j/', 'image/jpeg'],
@@ -22,6 +23,9 @@ export const photoPicker: PhotoPicker = {
       includeBase64: true,
     };
     const response = await (source === 'camera' ? launchCamera : launchImageLibrary)(options);
+    if (source === 'gallery') {
+      await waitForDismissal();
+    }
 
     if (response.didCancel) {
       // Without the camera permission, iOS shows a black viewfinder that can only be cancelled.
