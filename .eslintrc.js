@@ -102,7 +102,7 @@ const PHONE_SYNTAX = [
   {
     selector:
       'JSXOpeningElement[name.name=/^(ScrollView|FlashList)$/]' +
-      ":not(:has(JSXAttribute[name.name='keyboardShouldPersistTaps']))",
+      ":not(:has(JSXAttribute[name.name='keyboardShouldPersistTaps'], JSXSpreadAttribute))",
     message:
       'Set keyboardShouldPersistTaps="handled". Otherwise the first tap only closes the keyboard, ' +
       'even in a sheet that the list renders.',
