@@ -5,11 +5,14 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"awning/server/api"
 	"awning/server/internal/pos"
 )
+
+const recordsPerWorker = 128
 
 type recordRow struct {
 	*pos.Record
@@ -102,22 +105,39 @@ func newMethodColumn(method api.PaymentMethod) bulkColumn[saleRow] {
 	}}
 }
 
+// encodeDocuments returns the JSON of each record. A full batch is spread over the processors.
+func encodeDocuments(records []pos.Record) ([][]byte, error) {
+	documents := make([][]byte, len(records))
+	var workers errgroup.Group
+	for start := 0; start < len(records); start += recordsPerWorker {
+		workers.Go(func() (err error) {
+			for index := start; index < min(start+recordsPerWorker, len(records)); index++ {
+				if documents[index], err = json.Marshal(records[index].Value); err != nil {
+					return fmt.Errorf("encode %s %s: %w", records[index].Kind, records[index].ID, err)
+				}
+			}
+			return nil
+		})
+	}
+	return documents, workers.Wait()
+}
+
 // saveWrites stores everything in one statement, and returns the store's revision. Each record that
 // phones pull takes a revision of its own, so a page can end after any record.
 func saveWrites(tx *gorm.DB, storeID uuid.UUID, previousRevision int64, writes pos.Writes) (int64, error) {
+	documents, err := encodeDocuments(writes.Records)
+	if err != nil {
+		return 0, err
+	}
 	revision := previousRevision
 	var records []recordRow
 	var sales []saleRow
 	var appliedRowIDs []uuid.UUID
 	for index := range writes.Records {
-		row := recordRow{Record: &writes.Records[index]}
+		row := recordRow{Record: &writes.Records[index], document: documents[index]}
 		if row.Kind == pos.KindAppliedRow {
 			appliedRowIDs = append(appliedRowIDs, row.ID)
 			continue
-		}
-		var err error
-		if row.document, err = json.Marshal(row.Value); err != nil {
-			return 0, fmt.Errorf("encode %s %s: %w", row.Kind, row.ID, err)
 		}
 		if row.WindowDate != "" {
 			revision++
