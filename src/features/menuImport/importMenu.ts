@@ -12,7 +12,10 @@ import {requirePermission} from '../staff/selectors';
 import type {AppThunk} from '../types';
 import {selectImportCatalog} from './selectors';
 
-const PRODUCTS_PER_BATCH = 50;
+const MIN_BATCH_SIZE = 50;
+
+/** Each commit rewrites the whole catalog, so a fixed batch size would make the cost quadratic. */
+const MAX_BATCH_COUNT = 8;
 
 export interface ImportProgress {
   savedCount: number;
@@ -85,8 +88,9 @@ export function importMenu(
     }
 
     const planned = [...added, ...changed];
-    for (const [index, batch] of splitIntoChunks(planned, PRODUCTS_PER_BATCH).entries()) {
-      await onProgress?.({savedCount: index * PRODUCTS_PER_BATCH, totalCount: planned.length});
+    const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(planned.length / MAX_BATCH_COUNT));
+    for (const [index, batch] of splitIntoChunks(planned, batchSize).entries()) {
+      await onProgress?.({savedCount: index * batchSize, totalCount: planned.length});
       await dispatch(saveBatch(batch));
     }
     return {addedCount: added.length, changedCount: changed.length, skippedCount: errors.length};
