@@ -30,6 +30,7 @@ export * from './IconSquare';
 export * from './Keypad';
 export * from './ListRow';
 export * from './MetricCard';
+export * from './MetricPair';
 export * from './OptionTile';
 export * from './paymentMethods';
 export * from './PhotoSourceSheet';

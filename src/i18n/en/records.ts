@@ -20,7 +20,6 @@ export const records = {
     sold: '{{quantity}} sold',
     lowStock_one: '{{count}} product is running low',
     lowStock_other: '{{count}} products are running low',
-    left: '{{quantity}} left',
     empty: {
       title: 'Your stall is ready',
       message: "Add what you sell, and today's sales will show up here.",

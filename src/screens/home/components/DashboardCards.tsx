@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner, Column, Row, MetricCard} from '../../../components';
+import {Banner, Column, MetricCard, MetricPair, Row} from '../../../components';
 import {selectProducts} from '../../../features/catalog/selectors';
 import type {DashboardTotals} from '../../../features/dashboard/dashboardQuery';
 import {useAppSelector} from '../../../hooks/redux';
@@ -15,7 +15,6 @@ import {FirstProductCard} from './FirstProductCard';
 import {LowStockStrip} from './LowStockStrip';
 import {ReceivablesRow} from './ReceivablesRow';
 import {RevenueCard} from './RevenueCard';
-import {StatPair} from './StatPair';
 import {TopProductsCard} from './TopProductsCard';
 
 export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: DashboardTotals}) {
@@ -39,14 +38,14 @@ export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: 
     return (
       <>
         <FirstProductCard />
-        <StatPair>
+        <MetricPair>
           <MetricCard
             label={t('records.home.revenue')}
             value={formatMoney(todayTotals.revenue)}
             onPress={openToday}
           />
           {countCard}
-        </StatPair>
+        </MetricPair>
       </>
     );
   }
@@ -63,14 +62,14 @@ export function DashboardCards({dashboard: {days, todayByProduct}}: {dashboard: 
         />
       )}
       <RevenueCard days={days} onPress={openToday} />
-      <StatPair>
+      <MetricPair>
         {countCard}
         <MetricCard
           label={t('records.home.averageTicket')}
           value={formatMoney(calculateAverageTicket(todayTotals))}
           onPress={openToday}
         />
-      </StatPair>
+      </MetricPair>
       <ReceivablesRow />
     </>
   );

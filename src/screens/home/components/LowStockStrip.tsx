@@ -5,9 +5,8 @@ import {AppText, Card, Column, ListRow, ProductThumbnail, Touchable} from '../..
 import {useStyles} from '../../../context/ThemeContext';
 import {selectLowStockProducts, selectStockLevels} from '../../../features/stock/selectors';
 import {useAppSelector} from '../../../hooks/redux';
-import {useMoney} from '../../../hooks/useMoney';
+import {useStockText} from '../../../hooks/useStockText';
 import {findLowestStock} from '../../../models/dashboard';
-import {isMeasured} from '../../../models/quantity';
 import type {Product} from '../../../models/types';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {RADII, type Colors} from '../../../theme';
@@ -47,14 +46,9 @@ export function LowStockStrip() {
 }
 
 function LowStockTile({product, onPress}: {product: Product; onPress(): void}) {
-  const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  const {formatQuantity} = useMoney();
+  const formatStock = useStockText();
   const {name, quantityThousandths} = findLowestStock(product, useAppSelector(selectStockLevels));
-  const quantity = formatQuantity(
-    quantityThousandths,
-    isMeasured(product.unitLabel) ? product.unitLabel : undefined,
-  );
   return (
     <Touchable onPress={() => onPress()} style={styles.tile}>
       <ProductThumbnail product={product} size={36} />
@@ -63,7 +57,7 @@ function LowStockTile({product, onPress}: {product: Product; onPress(): void}) {
           {name}
         </AppText>
         <AppText variant="caption" color={quantityThousandths > 0 ? 'warning' : 'danger'}>
-          {t('records.home.left', {quantity})}
+          {formatStock(quantityThousandths, product.unitLabel)}
         </AppText>
       </Column>
     </Touchable>

@@ -1,6 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
-import {AmountText, AppText, Banner, GradientCard, Row, MetricCard} from '../../../components';
+import {
+  AmountText,
+  AppText,
+  Banner,
+  GradientCard,
+  MetricCard,
+  MetricPair,
+  Row,
+} from '../../../components';
 import {TrendBadge} from '../../../components/TrendBadge';
 import {useMoney} from '../../../hooks/useMoney';
 import {useDateFormat} from '../../../i18n/useDateFormat';
@@ -47,28 +55,28 @@ export function SummaryCards({report, previous, previousRange}: SummaryCardsProp
           </AppText>
         )}
       </GradientCard>
-      <Row>
+      <MetricPair>
         {renderStat(t('reports.grossProfit'), totals => formatMoney(getGrossProfit(totals)))}
         {renderStat(t('reports.cost'), totals => formatMoney(totals.cost))}
-      </Row>
+      </MetricPair>
       {report.uncostedTotal > 0 && (
         <Banner
           message={t('reports.incompleteProfit', {amount: formatMoney(report.uncostedTotal)})}
           action={canOpen('ProductEdit') ? addCosts : undefined}
         />
       )}
-      <Row>
+      <MetricPair>
         {renderStat(t('reports.sales'), totals => String(totals.saleCount))}
         {renderStat(t('reports.averageTicket'), totals =>
           formatMoney(calculateAverageTicket(totals)),
         )}
-      </Row>
-      <Row>
+      </MetricPair>
+      <MetricPair>
         {renderStat(t('reports.discounts'), totals => formatMoney(totals.discountTotal))}
         {renderStat(`${t('reports.voids')} · ${report.voidCount}`, totals =>
           formatMoney(totals.voidTotal),
         )}
-      </Row>
+      </MetricPair>
     </>
   );
 }

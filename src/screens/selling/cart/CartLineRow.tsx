@@ -8,12 +8,12 @@ import {removeCartLine, stepCartLineQuantity} from '../../../features/cart/thunk
 import {useAppSelector} from '../../../hooks/redux';
 import {useLayout} from '../../../hooks/useLayout';
 import {useMoney} from '../../../hooks/useMoney';
+import {useStockText} from '../../../hooks/useStockText';
 import {isMeasured, THOUSANDTHS_PER_UNIT} from '../../../models/quantity';
 import {getLineStockId} from '../../../models/stock';
 import type {Line} from '../../../models/types';
 import {MIN_TOUCH_SIZE} from '../../../theme';
 import {useCartEdit} from '../useCartEdit';
-import {useStockText} from '../useStockText';
 
 /** A longer total would leave the name no room, so it moves below the name. */
 const MAX_INLINE_TOTAL_LENGTH = 7;

@@ -5,10 +5,10 @@ import {showToast} from '../../../components';
 import {selectOversoldStock} from '../../../features/cart/selectors';
 import {addProductToCart} from '../../../features/cart/thunks';
 import {useReduxStore} from '../../../hooks/redux';
+import {useStockText} from '../../../hooks/useStockText';
 import type {LineOptions} from '../../../models/line';
 import type {Product} from '../../../models/types';
 import {useCartEdit} from '../useCartEdit';
-import {useStockText} from '../useStockText';
 
 /** Returns a function that adds a product, warns past its stock, and resolves true on success. */
 export function useAddProduct() {

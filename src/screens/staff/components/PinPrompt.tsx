@@ -43,7 +43,7 @@ export function PinPrompt({title, digitCount, hint, error, isDisabled}: PinPromp
       </AppText>
       <View
         accessible
-        role="img"
+        role="status"
         aria-label={t('staff.pin.progress', {entered: digitCount, total: PIN_LENGTH})}
         style={[styles.cells, isDisabled && styles.disabled]}>
         <Row gap={CELL_GAP} align="stretch" style={StyleSheet.absoluteFill}>
@@ -57,6 +57,7 @@ export function PinPrompt({title, digitCount, hint, error, isDisabled}: PinPromp
           <OTPTextView
             key={digitCount}
             disabled
+            tabIndex={-1}
             allowFontScaling={false}
             inputCount={PIN_LENGTH}
             defaultValue={'●'.repeat(digitCount)}

@@ -8,12 +8,12 @@ import {selectProductCountInCart} from '../../../../features/cart/selectors';
 import {selectStockLevels} from '../../../../features/stock/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
 import {useMoney} from '../../../../hooks/useMoney';
+import {useStockText} from '../../../../hooks/useStockText';
 import {findLowTotalStock, getLowestPrice} from '../../../../models/productOptions';
 import {isMeasured} from '../../../../models/quantity';
 import type {Product} from '../../../../models/types';
 import {RADII, type Colors} from '../../../../theme';
 import {PopIn} from '../../components/PopIn';
-import {useStockText} from '../../useStockText';
 import {Tile, useTilePictureHeight} from './Tile';
 
 interface ProductTileProps {

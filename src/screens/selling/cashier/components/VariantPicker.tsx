@@ -5,10 +5,10 @@ import {AppText, Column, OptionTile, Row} from '../../../../components';
 import {selectStockLevels} from '../../../../features/stock/selectors';
 import {useAppSelector} from '../../../../hooks/redux';
 import {useMoney} from '../../../../hooks/useMoney';
+import {useStockText} from '../../../../hooks/useStockText';
 import {calculateUnitPrice} from '../../../../models/line';
 import {listVariantChoices} from '../../../../models/productOptions';
 import type {Product, Variant} from '../../../../models/types';
-import {useStockText} from '../../useStockText';
 
 interface VariantPickerProps {
   product: Product;

@@ -1,9 +1,9 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useMoney} from '../../hooks/useMoney';
-import {isMeasured} from '../../models/quantity';
-import type {UnitLabel} from '../../models/types';
+import {useMoney} from './useMoney';
+import {isMeasured} from '../models/quantity';
+import type {UnitLabel} from '../models/types';
 
 /** Returns a formatter of what is left in stock: `3 left`, `0,5 kg left`, `Stock -2`. */
 export function useStockText() {
