@@ -8,6 +8,7 @@ const SWITCH_LABELS = [
   ['isOffline', 'Offline'],
   ['isRefusing', 'Refuse pushed rows'],
   ['isStorageBroken', 'Storage fails'],
+  ['areReadsStalled', 'Storage reads stall'],
   ['isPhotoAccessDenied', 'Deny camera and gallery'],
   ['isTextLarge', 'Text at 130%'],
 ] as const;

@@ -17,6 +17,8 @@ import {createTextPdfRenderer} from '../standIns/pdfRenderer';
 import {createRecordingShareSheet} from '../standIns/shareSheet';
 import type {PreviewSwitches} from './previewSwitches';
 
+const STALL_POLL_INTERVAL_MS = 100;
+
 const browserLifecycle: AppLifecycle = {
   subscribeToForeground(listener) {
     const handleChange = () => document.hidden || listener();
@@ -48,11 +50,17 @@ export function createPreviewServices(query: URLSearchParams, switches: PreviewS
     switches.getState().isStorageBroken
       ? Promise.reject(new Error('the storage switch is on'))
       : operate();
+  async function waitWhileReadsStall() {
+    while (switches.getState().areReadsStalled) {
+      await new Promise(resolve => setTimeout(resolve, STALL_POLL_INTERVAL_MS));
+    }
+  }
   const openDatabase: Services['openDatabase'] = name => {
     const database = openIndexedDatabase(`${serverUrl}/${deviceName}/${name}`);
     return {
       ...database,
-      getMany: keys => failWhileBroken(() => database.getMany(keys)),
+      getMany: keys =>
+        waitWhileReadsStall().then(() => failWhileBroken(() => database.getMany(keys))),
       setMany: entries => failWhileBroken(() => database.setMany(entries)),
     };
   };

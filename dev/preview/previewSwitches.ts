@@ -7,6 +7,7 @@ const DEFAULT_SWITCHES = {
   delayMs: 0,
   isRefusing: false,
   isStorageBroken: false,
+  areReadsStalled: false,
   isPhotoAccessDenied: false,
   isTextLarge: false,
 };

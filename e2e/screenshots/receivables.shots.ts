@@ -53,6 +53,21 @@ test('new store', async ({device, capture}) => {
   await capture('payment-long-name');
 });
 
+test('a debt that was repaid on two phones', async ({device, secondDevice, capture}) => {
+  await device.openStore();
+  const sale = await sellOnCredit(device, 'Budi', 30_000);
+  await device.dispatch('syncNow');
+  await secondDevice.join(device);
+  await secondDevice.setOffline(true);
+  for (const phone of [device, secondDevice]) {
+    await phone.dispatch('recordRepayment', {receivableIds: [sale.id], amount: 20_000, method: 'cash'});
+  }
+  await secondDevice.setOffline(false);
+  await device.navigate('Receivables');
+  await expect(device.getText(/too much/)).toBeVisible();
+  await capture('overpaid');
+});
+
 test('Indonesian, with large text', async ({device, capture}) => {
   await device.openSampleStall();
   await device.setSwitches({isTextLarge: true});

@@ -32,6 +32,7 @@ test('cashier', async ({device, capture}) => {
   await openCashier(device);
   await capture('cashier', {hasTablet: true});
   await addLunch(device);
+  await device.getButton(/^Ayam Geprek,/).evaluate(tile => tile.scrollIntoView({block: 'end'}));
   await capture('cashier-cart', {hasTablet: true});
   await device.press('Exact cash');
   await capture('cashier-paid');
