@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts'},
+    {name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.bench.ts', timeout: 300_000},
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

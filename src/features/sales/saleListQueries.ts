@@ -24,7 +24,7 @@ function toGroupTotals(totals: DatedTotals, {method}: SaleFilter): GroupTotals {
   return {key: totals.date, revenue, saleCount};
 }
 
-async function readStoredSales(
+export async function readStoredSales(
   batch: RecordBatch,
   {dates, filter, minimumCount}: StoredSalesRequest,
 ): Promise<StoredSales> {
