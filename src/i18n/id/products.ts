@@ -150,7 +150,7 @@ export const products: typeof english = {
     missingTitle: 'Produk ini sudah dihapus',
     reasons: {
       restock: 'Masuk',
-      waste: 'Terbuang',
+      waste: 'Buang',
       correction: 'Koreksi',
       sale: 'Penjualan',
       void: 'Penjualan dibatalkan',

@@ -102,6 +102,7 @@ export function FeedbackScreen() {
       <Row gap={8} role="radiogroup" aria-label={t('account.feedback.category')}>
         {CATEGORIES.map(({value, icon}) => (
           <OptionTile
+            isSingleLine
             key={value}
             icon={icon}
             label={t(`account.feedback.categories.${value}`)}

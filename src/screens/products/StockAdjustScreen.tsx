@@ -110,6 +110,7 @@ function StockAdjustForm({product}: {product: Product}) {
       <Row gap={8} role="radiogroup" aria-label={t('common.reason')}>
         {REASONS.map(reason => (
           <OptionTile
+            isSingleLine
             key={reason}
             icon={isShort ? undefined : MOVEMENT_REASON_ICONS[reason].icon}
             label={t(`products.stock.reasons.${reason}`)}

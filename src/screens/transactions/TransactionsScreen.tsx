@@ -48,12 +48,16 @@ export function TransactionsScreen() {
   // Totals cover whole days, so they would not match the rows of a search.
   const showsTotals = canViewReports && !filter.search && !filter.isPaidTwice;
   const rangeTotals = showsTotals ? list?.rangeTotals : undefined;
-  const subtitle = rangeTotals
-    ? t('records.transactions.rangeTotals', {
-        count: rangeTotals.saleCount,
-        amount: formatMoney(rangeTotals.revenue),
-      })
-    : formatDateRange(range);
+  function getSubtitle(): string {
+    if (!rangeTotals) {
+      return formatDateRange(range);
+    }
+    const amount = formatMoney(rangeTotals.revenue);
+    // On a narrow phone the count and the amount do not fit on one line.
+    return isNarrow
+      ? amount
+      : t('records.transactions.rangeTotals', {count: rangeTotals.saleCount, amount});
+  }
   const exportProps = {
     variant: 'tinted',
     icon: 'tray-arrow-up',
@@ -86,7 +90,7 @@ export function TransactionsScreen() {
       header={
         <TabHeader
           title={t('records.transactions.title')}
-          subtitle={<AppText variant="secondary">{subtitle}</AppText>}
+          subtitle={<AppText variant="secondary">{getSubtitle()}</AppText>}
           hasAvatar={!canViewReports}
           actions={canViewReports && exportButton}
         />

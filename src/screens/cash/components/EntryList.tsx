@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText, Badge, Column, ListRow, RowGroup, type IconName} from '../../../components';
 import {useEmployeeName} from '../../../hooks/useEmployeeName';
+import {useLayout} from '../../../hooks/useLayout';
 import {useMoney} from '../../../hooks/useMoney';
 import {useDateFormat} from '../../../i18n/useDateFormat';
 import type {CashDay} from '../../../models/cash';
@@ -42,13 +43,14 @@ export function EntryList({day}: {day: CashDay}) {
 function EntryRow({entry, isReplaced}: {entry: CashEntry; isReplaced: boolean}) {
   const {t} = useTranslation();
   const {formatMoney} = useMoney();
+  const {isNarrow} = useLayout();
   const time = useDateFormat().formatTime(entry.at, entry.utcOffsetMinutes);
   const name = useEmployeeName(entry.employeeId);
   const {icon, tone, sign} = ENTRY_LOOKS[entry.kind];
   const kindLabel = t(entry.kind === 'count' ? 'cash.counted' : `cash.kinds.${entry.kind}`);
   return (
     <ListRow
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
       tone={tone}
       title={entry.note ?? kindLabel}
       subtitle={`${time} · ${name}`}

@@ -27,7 +27,7 @@ export function PreferenceRow<Value>({
       <ListRow
         icon={icon}
         title={title}
-        value={options.find(option => option.value === value)?.label}
+        subtitle={options.find(option => option.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={title} onClose={closeSheet}>

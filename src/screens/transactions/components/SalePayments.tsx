@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {AppText, ListRow, PAYMENT_METHOD_ICONS, RowGroup} from '../../../components';
 import type {SaleDetails} from '../../../features/sales/storedSaleDetails';
+import {useLayout} from '../../../hooks/useLayout';
 import {useMoney} from '../../../hooks/useMoney';
 import {getBalance} from '../../../models/receivable';
 import type {Transaction} from '../../../models/types';
@@ -12,6 +13,7 @@ import {useCanOpen} from '../../../navigation/useCanOpen';
 export function SalePayments({details: {sale, receivable}}: {details: SaleDetails}) {
   const {t} = useTranslation();
   const {formatMoney} = useMoney();
+  const {isNarrow} = useLayout();
   const {navigate} = useAppNavigation();
   const canOpen = useCanOpen();
   const openDebts =
@@ -40,7 +42,7 @@ export function SalePayments({details: {sale, receivable}}: {details: SaleDetail
       {sale.transactions.map((transaction, index) => (
         <ListRow
           key={index}
-          {...PAYMENT_METHOD_ICONS[transaction.method]}
+          {...(isNarrow ? undefined : PAYMENT_METHOD_ICONS[transaction.method])}
           title={t(`common.methods.${transaction.method}`)}
           subtitle={describeTransaction(transaction)}
           onPress={transaction.method === 'receivable' ? openDebts : undefined}
