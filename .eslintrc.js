@@ -111,6 +111,10 @@ const PHONE_SYNTAX = [
     selector: "JSXOpeningElement[name.name='Rect'] > JSXAttribute[value.value=/%$/]",
     message: 'Android keeps the first size of a percentage shape. Use the units of a viewBox.',
   },
+  {
+    selector: "Property[key.name='freezeOnBlur'], ImportSpecifier[imported.name='enableFreeze']",
+    message: 'React retries frozen tabs without end once their Redux state changes.',
+  },
 ];
 const PHONE_IMPORTS = {
   paths: [

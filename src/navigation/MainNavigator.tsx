@@ -25,7 +25,7 @@ function TabNavigator() {
     return <NotPermittedScreen isTab />;
   }
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false, freezeOnBlur: true}}>
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {permittedTabs.map(({name, component}) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
