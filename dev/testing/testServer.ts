@@ -10,7 +10,7 @@ const ADMIN_DATABASE_URL =
 
 export const TEST_JWT_SECRET = 'awning-test-secret-01234567890123456789';
 
-export function createDatabaseUrl(): string {
+function createDatabaseUrl(): string {
   const url = new URL(ADMIN_DATABASE_URL);
   url.pathname = `/awning_test_${randomBytes(6).toString('hex')}`;
   return url.href;

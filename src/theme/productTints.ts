@@ -1,8 +1,3 @@
-export interface TintColors {
-  foreground: string;
-  background: string;
-}
-
 function createTint(light: [string, string], dark: [string, string]) {
   return {
     light: {foreground: light[0], background: light[1]},
