@@ -6,8 +6,8 @@ import type {AppDispatch} from '../types';
 import {changesApplied, recordsRemoved} from './actions';
 
 /** A payment beats a cancellation, whose log entry the server then withdraws. */
-function listUncancelledOrderIds({orders = []}: Changes): string[] {
-  return orders.filter(order => order.status !== 'cancelled' || order.saleId).map(({id}) => id);
+function listPaidOrderIds({orders = []}: Changes): string[] {
+  return orders.filter(order => order.saleId).map(({id}) => id);
 }
 
 /** Replaces the phone's copies of `changes`, in Redux and in `batch`. Call it inside a commit. */
@@ -20,7 +20,7 @@ export async function storeChanges(
   await putSales(batch, changes.sales ?? []);
   await cashEntries.put(batch, changes.cashEntries ?? []);
   await deletionLogs.put(batch, changes.deletionLogs ?? []);
-  await deletionLogs.remove(batch, listUncancelledOrderIds(changes));
+  await deletionLogs.remove(batch, listPaidOrderIds(changes));
   await closedReceivables.put(
     batch,
     receivables.filter(({status}) => status !== 'open'),
