@@ -11,19 +11,23 @@ import type {Product} from '../../models/types';
 /** Pages the product's movements, and reloads them once the server has caught up with a change. */
 export function useStockMovements(product: Product) {
   const query = useListStockMovementsInfiniteQuery(product.id, {refetchOnMountOrArgChange: true});
-  const {data, refetch} = query;
+  const {data, isFetching, refetch} = query;
   const hasWaitingRows = useAppSelector(state => selectWaitingRowCount(state) > 0);
   const isOffline = useAppSelector(selectIsOffline);
   const totalStock = useAppSelector(state => getTotalStock(product, selectStockLevels(state)));
   const syncedStock = hasWaitingRows || isOffline ? undefined : totalStock;
   const previousSyncedStock = useRef(syncedStock);
+  const isStale = useRef(false);
 
   useEffect(() => {
-    if (syncedStock !== undefined && syncedStock !== previousSyncedStock.current) {
+    isStale.current ||= syncedStock !== previousSyncedStock.current;
+    previousSyncedStock.current = syncedStock;
+    // RTK Query ignores a refetch during a request, whose answer may predate the change.
+    if (isStale.current && syncedStock !== undefined && !isFetching) {
+      isStale.current = false;
       void refetch();
     }
-    previousSyncedStock.current = syncedStock;
-  }, [syncedStock, refetch]);
+  }, [syncedStock, isFetching, refetch]);
 
   const movements = useMemo(() => data?.pages.flatMap(page => page.movements), [data]);
   return {query, movements, totalStock, hasWaitingRows};
